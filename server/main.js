@@ -1,0 +1,15 @@
+import { failureLine } from './src/platform/failures.js';
+import { migrate } from './src/platform/migrate.js';
+import { readSettings } from './src/platform/settings.js';
+import { createServer } from './src/server.js';
+import { createServices } from './src/services.js';
+
+try {
+  const services = createServices(readSettings(process.env));
+  await migrate(services);
+  const server = await createServer(services);
+  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => server.stop());
+} catch (error) {
+  console.error(failureLine(error));
+  process.exit(1);
+}

@@ -1,0 +1,3 @@
+export { findSessions, startSession, checkToken } from './sessions.js';
+export { addUser } from './users.js';
+export { findUserByEmail, findUsers, linkUsersToPeople } from './usersSql.js';

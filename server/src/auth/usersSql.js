@@ -1,0 +1,38 @@
+import { PAGE_FETCH } from '../platform/paging.js';
+
+export const USER = `users.id, users.tenant_id AS "tenantId", users.email, users.display_name AS "displayName",
+  users.role, users.directory_person_id AS "directoryPersonId", users.disabled, users.preferences`;
+
+export const insertUser = (db, user) =>
+  db.row(
+    `INSERT INTO users (id, tenant_id, email, display_name, search_text, role, password_hash)
+     VALUES ($1, $2, $3, $4, $5, $6, $7) ON CONFLICT (tenant_id, email) DO NOTHING RETURNING ${USER}`,
+    [user.id, user.tenantId, user.email, user.displayName, user.searchText, user.role, user.passwordHash],
+  );
+
+export const findUsers = (db, tenantId, ids) =>
+  db.rows(`SELECT ${USER} FROM users WHERE tenant_id = $1 AND id = ANY ($2)`, [tenantId, ids]);
+
+export const findUserByEmail = (db, tenantId, email) =>
+  db.row(`SELECT ${USER} FROM users WHERE tenant_id = $1 AND email = $2`, [tenantId, email.trim().toLowerCase()]);
+
+export const findPasswordHash = async (db, userId) =>
+  (await db.row('SELECT password_hash FROM users WHERE id = $1 AND NOT disabled', [userId]))?.password_hash;
+
+export const selectColleagues = (db, tenantId, terms, [afterName, afterId] = ['', '']) =>
+  db.rows(
+    `SELECT id, display_name AS "displayName", email FROM users
+     WHERE tenant_id = $1 AND NOT disabled AND (display_name, id) > ($3, $4)
+       AND NOT EXISTS (SELECT FROM unnest($2::text[]) term WHERE strpos(search_text, term) = 0)
+     ORDER BY display_name, id LIMIT ${PAGE_FETCH}`,
+    [tenantId, terms, afterName, afterId],
+  );
+
+/** Sets each `{email, personId}` on the user with that email. A null `personId` unlinks. */
+export const linkUsersToPeople = (db, tenantId, links) =>
+  db.query(
+    `UPDATE users SET directory_person_id = link.person_id
+     FROM unnest($2::text[], $3::text[]) link (email, person_id)
+     WHERE tenant_id = $1 AND users.email = link.email AND directory_person_id IS DISTINCT FROM link.person_id`,
+    [tenantId, links.map(({ email }) => email), links.map(({ personId }) => personId)],
+  );

@@ -1,0 +1,3 @@
+export { AccountRejected, connectorOf, findAccount, saveAccount, withAccount } from './accounts.js';
+export { accountFetch, dispatcherFor, guardedFetch } from './http.js';
+export { checkedTarget } from './network.js';

@@ -1,0 +1,40 @@
+import { auditDomain } from './audit/domain.js';
+import { authDomain } from './auth/domain.js';
+import { browserDomain } from './browser/domain.js';
+import { calendarDomain } from './calendar/domain.js';
+import { callsDomain } from './calls/domain.js';
+import { chatDomain } from './chat/domain.js';
+import { connectorsDomain } from './connectors/domain.js';
+import { contactsDomain } from './contacts/domain.js';
+import { directoryDomain } from './directory/domain.js';
+import { filesDomain } from './files/domain.js';
+import { mailDomain } from './mail/domain.js';
+import { operationsDomain } from './operations/domain.js';
+import { policyDomain } from './policy/domain.js';
+import { viewerDomain } from './viewer/domain.js';
+
+/**
+ * A domain plugs into the server with any of:
+ * - `routes`: see platform/http/endpoint.js.
+ * - `listeners`: `{matches, request?, upgrade, closeSockets}`, for traffic that bypasses the routes.
+ * - `services(core)`: its real adapters, which an entry point may replace.
+ * - `start(services)`, and `cleanUp(services)`, which deletes what has expired.
+ * - `sealedColumns`: `{table, column, purpose}`, so that a new key can reseal them.
+ * - whatever another domain collects with `contributions`.
+ */
+export const domains = [
+  operationsDomain,
+  auditDomain,
+  policyDomain,
+  authDomain,
+  connectorsDomain,
+  filesDomain,
+  viewerDomain,
+  chatDomain,
+  browserDomain,
+  directoryDomain,
+  callsDomain,
+  mailDomain,
+  calendarDomain,
+  contactsDomain,
+];

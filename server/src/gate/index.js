@@ -1,0 +1,2 @@
+export { admitRequest, admitSession, admitToken } from './admit.js';
+export { watchAccess } from './watch.js';

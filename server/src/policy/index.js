@@ -1,0 +1,2 @@
+export { changePolicy } from './changes.js';
+export { currentPolicy } from './sql.js';

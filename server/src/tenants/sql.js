@@ -1,0 +1,32 @@
+import { prepared } from '../platform/database.js';
+
+const TENANT = `id, code, name, region,
+  private_networks::text[] AS "privateNetworks", contract_active AS "contractActive"`;
+
+const TENANT_BY_ID = prepared(`SELECT ${TENANT} FROM tenants WHERE id = $1`);
+
+export const findTenant = (db, id) => db.row(TENANT_BY_ID, [id]);
+
+export const findTenantByCode = (db, code) =>
+  db.row(`SELECT ${TENANT} FROM tenants WHERE code = $1`, [code.trim().toUpperCase()]);
+
+export const insertTenant = (db, { id, code, name, region, privateNetworks }) =>
+  db.row(
+    `INSERT INTO tenants (id, code, name, region, private_networks)
+     VALUES ($1, $2, $3, $4, ARRAY(SELECT network(given) FROM unnest($5::inet[]) given))
+     ON CONFLICT (code) DO NOTHING RETURNING ${TENANT}`,
+    [id, code, name, region, privateNetworks],
+  );
+
+/** Holds a lock until the commit, so that two new tenants cannot take one range. */
+export async function findNetworkOverlap(tx, networks) {
+  await tx.query(`SELECT pg_advisory_xact_lock(hashtext('inro private networks'))`);
+  return tx.row(
+    `SELECT code, taken::text AS network FROM tenants, unnest(private_networks) taken, unnest($1::inet[]) wanted
+     WHERE taken && wanted AND NOT (taken <<= ANY ($2::inet[]) OR wanted <<= ANY ($2::inet[]))`,
+    [networks, ['127.0.0.0/8', '::1/128']],
+  );
+}
+
+export const updateContract = (db, id, active) =>
+  db.row(`UPDATE tenants SET contract_active = $2 WHERE id = $1 RETURNING ${TENANT}`, [id, active]);

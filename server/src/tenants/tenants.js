@@ -1,0 +1,46 @@
+import { line, tenantCode } from '@inro/rules/fields.js';
+import { regionSchema } from '@inro/rules/phones.js';
+import { z } from 'zod';
+import { recordAudit } from '../audit/index.js';
+import { newId } from '../platform/ids.js';
+import { Problem, validate } from '../platform/problem.js';
+import { contributions } from '../platform/process.js';
+import { announceAccessChange } from './accessChanges.js';
+import { findNetworkOverlap, findTenantByCode, insertTenant, updateContract } from './sql.js';
+
+const newTenantSchema = z.object({
+  code: tenantCode,
+  name: line(),
+  region: regionSchema.default('JP'),
+  privateNetworks: z.array(z.union([z.cidrv4(), z.cidrv6()], 'Write a range such as 10.1.0.0/16')).default([]),
+});
+
+export async function createTenant(services, input) {
+  const fields = validate(newTenantSchema, input);
+  return services.db.transaction(async (tx) => {
+    const overlap = await findNetworkOverlap(tx, fields.privateNetworks);
+    if (overlap) {
+      throw new Problem('conflict', { message: `The private networks overlap ${overlap.network} of ${overlap.code}.` });
+    }
+    const tenant = await insertTenant(tx, { id: newId(), ...fields });
+    if (!tenant) throw new Problem('already_exists', { message: `The company code ${fields.code} is taken.` });
+    for (const onTenantCreated of contributions(services, 'onTenantCreated'))
+      await onTenantCreated(services, tx, tenant);
+    await recordAudit(tx, { tenant }, 'tenant.created');
+    return tenant;
+  });
+}
+
+export async function tenantWithCode({ db }, code) {
+  const tenant = await findTenantByCode(db, code);
+  if (!tenant) throw new Problem('not_found', { message: `No company has the code ${code}.` });
+  return tenant;
+}
+
+export const setContractActive = (services, tenantId, active) =>
+  services.db.transaction(async (tx) => {
+    const tenant = await updateContract(tx, tenantId, active);
+    await recordAudit(tx, { tenant }, active ? 'contract.resumed' : 'contract.suspended');
+    await announceAccessChange(services, tx, { tenantId });
+    return tenant;
+  });

@@ -1,0 +1,47 @@
+import { View } from 'react-native';
+import { makeStyles } from '../theme/index.js';
+import { Avatar } from './Avatar.js';
+import { Icon } from './Icon.js';
+import { Text } from './Text.js';
+import { Touchable } from './Touchable.js';
+
+/** The top of a person's page. Its children are RoundActions. */
+export function ProfileHeader({ name, lines = [], children }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.header}>
+      <Avatar name={name} size={96} />
+      <Text role="heading" variant="title" centered selectable style={styles.name}>
+        {name}
+      </Text>
+      {lines.filter(Boolean).map((line, position) => (
+        <Text key={position} variant="caption" tone="secondary" centered>
+          {line}
+        </Text>
+      ))}
+      <View style={styles.actions}>{children}</View>
+    </View>
+  );
+}
+
+export function RoundAction({ icon, label, ...props }) {
+  const styles = useStyles();
+  return (
+    <Touchable {...props} style={styles.action}>
+      <View style={styles.circle}>
+        <Icon name={icon} size={24} tone="accent" />
+      </View>
+      <Text variant="caption" bold tone="accent">
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const useStyles = makeStyles(({ colors, radius, space }) => ({
+  header: { alignItems: 'center', gap: 2, paddingHorizontal: space.sheet },
+  name: { marginTop: 8 },
+  actions: { flexDirection: 'row', gap: 18, marginVertical: 10 },
+  action: { alignItems: 'center', gap: 4, minWidth: 64 },
+  circle: { padding: 15, borderRadius: radius.round, backgroundColor: colors.selected },
+}));

@@ -1,0 +1,17 @@
+export { auth } from './auth.js';
+export { browser } from './browser.js';
+export { calendar } from './calendar.js';
+export { calls } from './calls.js';
+export { chat } from './chat.js';
+export { common } from './common.js';
+export { connectors } from './connectors.js';
+export { contacts } from './contacts.js';
+export { directory } from './directory.js';
+export { errors } from './errors.js';
+export { files } from './files.js';
+export { home } from './home.js';
+export { mail } from './mail.js';
+export { policy } from './policy.js';
+export { settings } from './settings.js';
+export { shell } from './shell.js';
+export { viewer } from './viewer.js';

@@ -1,0 +1,1 @@
+export { PlacesLayout as default } from '../../../src/navigation/PlacesLayout.js';

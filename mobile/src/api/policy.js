@@ -1,0 +1,1 @@
+export const fetchPolicy = (http) => http.get('/policy');

@@ -1,0 +1,1 @@
+export const listColleagues = (http, { q, cursor }) => http.get('/users', { q, cursor });

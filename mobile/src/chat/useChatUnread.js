@@ -1,0 +1,1 @@
+export const useChatUnread = () => 0;

@@ -1,0 +1,1 @@
+export const socketAdapters = () => ({ openSocket: (url) => new WebSocket(url) });

@@ -1,0 +1,1 @@
+export const useMailUnread = () => 0;

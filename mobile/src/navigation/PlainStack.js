@@ -1,0 +1,5 @@
+import { Stack } from 'expo-router';
+
+export const STACK_OPTIONS = { headerShown: false };
+
+export const PlainStack = () => <Stack screenOptions={STACK_OPTIONS} />;

@@ -1,0 +1,19 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { ChatHost } from '../chat/ChatHost.js';
+import { ToastHost } from '../components/Toast.js';
+import { useSession, WorkspaceContext } from '../session/context.js';
+import { PlainStack } from './PlainStack.js';
+
+export function WorkspaceLayout() {
+  const workspace = useSession((state) => state.workspace);
+  if (!workspace) return null;
+  return (
+    <WorkspaceContext value={workspace}>
+      <QueryClientProvider client={workspace.queryClient}>
+        <PlainStack />
+        <ChatHost />
+        <ToastHost />
+      </QueryClientProvider>
+    </WorkspaceContext>
+  );
+}

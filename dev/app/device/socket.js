@@ -1,0 +1,1 @@
+export const socketStandIns = () => ({ openSocket: (url) => new WebSocket(url) });

@@ -1,0 +1,41 @@
+import { addUser, findUserByEmail } from '../../server/src/auth/index.js';
+import { changePolicy } from '../../server/src/policy/index.js';
+import { createTenant, findTenantByCode } from '../../server/src/tenants/index.js';
+import { SAMPLE_PASSWORD, sampleCompanies } from './companies.js';
+
+async function createCompanies(services) {
+  for (const { code, name, policy, people } of Object.values(sampleCompanies)) {
+    const tenant = await createTenant(services, { code, name, privateNetworks: ['127.0.0.0/8'] });
+    await changePolicy(services, { tenant }, policy);
+    for (const { email, displayName, role } of people) {
+      await addUser(services, { tenant }, { email, displayName, role, password: SAMPLE_PASSWORD });
+    }
+  }
+}
+
+/** Each sample company with its `tenant`, and its `users` by handle. */
+export async function loadCompanies({ db }) {
+  const companies = {};
+  for (const [key, company] of Object.entries(sampleCompanies)) {
+    const tenant = await findTenantByCode(db, company.code);
+    const users = await Promise.all(
+      company.people.map(async ({ handle, email }) => [handle, await findUserByEmail(db, tenant.id, email)]),
+    );
+    companies[key] = { ...company, tenant, users: Object.fromEntries(users) };
+  }
+  return companies;
+}
+
+export async function seedOnce(services, systems) {
+  const { db } = services;
+  await db.query('CREATE TABLE IF NOT EXISTS sample_seeds (name text PRIMARY KEY)');
+  async function once(name, seed) {
+    if (await db.row('SELECT name FROM sample_seeds WHERE name = $1', [name])) return;
+    await seed();
+    await db.query('INSERT INTO sample_seeds VALUES ($1)', [name]);
+  }
+
+  await once('companies', () => createCompanies(services));
+  const companies = await loadCompanies(services);
+  for (const { name, seed } of systems) if (seed) await once(name, () => seed(services, companies));
+}

@@ -8,9 +8,11 @@ import { connectorsDomain } from './connectors/domain.js';
 import { contactsDomain } from './contacts/domain.js';
 import { directoryDomain } from './directory/domain.js';
 import { filesDomain } from './files/domain.js';
+import { linksDomain } from './links/domain.js';
 import { mailDomain } from './mail/domain.js';
 import { operationsDomain } from './operations/domain.js';
 import { policyDomain } from './policy/domain.js';
+import { ssoDomain } from './sso/domain.js';
 import { viewerDomain } from './viewer/domain.js';
 
 /**
@@ -28,6 +30,7 @@ export const domains = [
   policyDomain,
   authDomain,
   connectorsDomain,
+  ssoDomain,
   filesDomain,
   viewerDomain,
   chatDomain,
@@ -37,4 +40,6 @@ export const domains = [
   mailDomain,
   calendarDomain,
   contactsDomain,
+  // Last, because an app link such as /directory/:personId would also match the routes above.
+  linksDomain,
 ];

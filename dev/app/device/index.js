@@ -4,6 +4,7 @@ import { callStandIns } from './calls.js';
 import { containerStandIns } from './container.js';
 import { datePickerStandIns } from './datePicker.js';
 import { documentPickerStandIns } from './documentPicker.js';
+import { htmlViewStandIns } from './htmlView.js';
 import { createPhone } from './phone.js';
 import { socketStandIns } from './socket.js';
 import { webViewStandIns } from './webView.js';
@@ -21,6 +22,7 @@ export function createStandInDevice() {
     ...socketStandIns(phone),
     ...authBrowserStandIns(phone),
     ...webViewStandIns(phone),
+    ...htmlViewStandIns(phone),
     ...documentPickerStandIns(phone),
     ...datePickerStandIns(phone),
     ...callStandIns(phone),

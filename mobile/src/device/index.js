@@ -6,6 +6,7 @@ import { callAdapters } from './calls.js';
 import { containerAdapters } from './container.js';
 import { datePickerAdapters } from './datePicker.js';
 import { documentPickerAdapters } from './documentPicker.js';
+import { htmlViewAdapters } from './htmlView.js';
 import { socketAdapters } from './socket.js';
 import { webViewAdapters } from './webView.js';
 
@@ -21,6 +22,7 @@ export function createDevice() {
     ...socketAdapters(),
     ...authBrowserAdapters(),
     ...webViewAdapters(),
+    ...htmlViewAdapters(),
     ...documentPickerAdapters(),
     ...datePickerAdapters(),
     ...callAdapters(),

@@ -30,5 +30,10 @@ export async function ensureDatabase(name) {
 
 export async function createScratchDatabase() {
   const name = `inro_scratch_${newId().toLowerCase()}`;
-  return { url: await ensureDatabase(name), drop: () => onServer(`DROP DATABASE ${name} WITH (FORCE)`) };
+  return {
+    url: await ensureDatabase(name),
+    cutConnections: () =>
+      onServer('SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = $1 AND usename = user', [name]),
+    drop: () => onServer(`DROP DATABASE ${name} WITH (FORCE)`),
+  };
 }

@@ -1,4 +1,5 @@
 import { lookup } from 'node:dns/promises';
+import { Registry } from 'prom-client';
 import { domains } from './domains.js';
 import { createBus } from './platform/bus.js';
 import { createDatabase } from './platform/database.js';
@@ -13,6 +14,7 @@ export function createServices(settings, given = {}) {
   return {
     ...core,
     domains,
+    metrics: new Registry(),
     db: createDatabase(core),
     bus: createBus(core),
     clock: { now: Date.now },

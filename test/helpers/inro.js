@@ -65,6 +65,7 @@ export async function startInro({ environment, given } = {}) {
     clock,
     logLines,
     databaseUrl: database.url,
+    cutDatabaseConnections: database.cutConnections,
     nobody: httpClient(server.url),
     addServer,
     addCompany: (options) => addCompany(server, options),

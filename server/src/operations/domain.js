@@ -1,4 +1,5 @@
 import { scheduleCleanUp } from './cleanUp.js';
+import { serveMetrics } from './metrics.js';
 import { routes } from './routes.js';
 
-export const operationsDomain = { routes, start: [scheduleCleanUp] };
+export const operationsDomain = { routes, start: [scheduleCleanUp, serveMetrics] };

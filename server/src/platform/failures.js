@@ -1,9 +1,11 @@
 const NO_SERVER = 'Cannot reach PostgreSQL. Start it, or set DATABASE_URL to its address.';
 const NO_ROLE = 'Create the role (createuser --createdb NAME), or put a working one and its password in DATABASE_URL.';
 
+// By system call, system error or PostgreSQL error.
 const ADVICE = {
+  connect: NO_SERVER,
+  getaddrinfo: NO_SERVER,
   ECONNREFUSED: NO_SERVER,
-  ENOTFOUND: NO_SERVER,
   EADDRINUSE: 'Stop the program that uses this port, or set PORT to another.',
   28000: NO_ROLE,
   '28P01': NO_ROLE,
@@ -15,5 +17,6 @@ const ADVICE = {
 /** One line for the terminal: what stopped a command, with the fix where there is a known one. */
 export function failureLine(error) {
   const cause = (error.message || error.code).replace(/\s*\n\s*/g, ' ');
-  return ADVICE[error.code] ? `${cause}. ${ADVICE[error.code]}` : cause;
+  const advice = ADVICE[error.code] ?? ADVICE[error.syscall];
+  return advice ? `${cause}. ${advice}` : cause;
 }

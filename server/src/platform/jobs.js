@@ -31,3 +31,9 @@ export async function runTasks(services, tasks, { concurrency = 1, crontab = '' 
   const runner = await run({ pgPool, taskList, concurrency, logger, noHandleSignals: true, ...schedule });
   services.onStop(() => runner.stop());
 }
+
+export const countWaitingJobs = async (db) =>
+  (
+    await db.row(`SELECT count(*)::int FROM graphile_worker.jobs
+      WHERE locked_at IS NULL AND run_at <= now() AND attempts < max_attempts`)
+  ).count;

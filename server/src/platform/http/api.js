@@ -5,16 +5,7 @@ import helmet from 'helmet';
 import { Problem } from '../problem.js';
 import { endpoint } from './endpoint.js';
 import { answerErrors } from './errors.js';
-
-// Paths and queries can hold tokens and search words, so only the route's pattern is logged.
-const logRequests = (log) => (req, res, next) => {
-  const startedAt = performance.now();
-  res.on('finish', () => {
-    const ms = Math.round(performance.now() - startedAt);
-    log.info({ method: req.method, route: req.route?.path, status: res.statusCode, ms }, 'request');
-  });
-  next();
-};
+import { observeRequests } from './observe.js';
 
 function forbidCaching(_req, res, next) {
   res.set('Cache-Control', 'no-store');
@@ -27,7 +18,7 @@ export function createApi(services, routes, admit) {
   const app = express();
   app.set('etag', false);
   app.set('trust proxy', settings.trustedProxies);
-  app.use(logRequests(log), helmet(), forbidCaching, compression({ threshold: 0 }));
+  app.use(observeRequests(services), helmet(), forbidCaching, compression({ threshold: 0 }));
 
   const readJson = express.json({ limit: limits.jsonBodyBytes });
   for (const route of routes) {

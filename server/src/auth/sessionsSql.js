@@ -48,3 +48,5 @@ export const deleteByToken = (db, tokenHash) =>
   );
 
 export const deleteExpiredSessions = (db, now) => db.query('DELETE FROM sessions WHERE expires_at <= $1', [now]);
+
+export const deleteSessionsOf = (db, userId) => db.query('DELETE FROM sessions WHERE user_id = $1', [userId]);

@@ -36,3 +36,15 @@ export const linkUsersToPeople = (db, tenantId, links) =>
      WHERE tenant_id = $1 AND users.email = link.email AND directory_person_id IS DISTINCT FROM link.person_id`,
     [tenantId, links.map(({ email }) => email), links.map(({ personId }) => personId)],
   );
+
+export const updateUser = (db, id) => db.query('UPDATE users SET disabled = true WHERE id = $1', [id]);
+
+/** Holds a lock until the commit, so that two administrators cannot remove each other at once. */
+export async function isLastAdministrator(tx, tenantId, userId) {
+  await tx.query(`SELECT pg_advisory_xact_lock(hashtext('inro administrators'), hashtext($1))`, [tenantId]);
+  const admins = await tx.rows(
+    `SELECT id FROM users WHERE tenant_id = $1 AND role = 'admin' AND NOT disabled LIMIT 2`,
+    [tenantId],
+  );
+  return admins.length === 1 && admins[0].id === userId;
+}

@@ -8,6 +8,8 @@ const VARIANT_KANJI = new RegExp(Object.keys(COMMON_KANJI).join('|'), 'g');
 
 // Latin letters whose mark is part of the letter, so decomposing leaves it on.
 const PLAIN_LATIN = { ß: 'ss', æ: 'ae', œ: 'oe', ø: 'o', ł: 'l', đ: 'd', ı: 'i' };
+// Accents, spaces, and the invisible selectors that pick one shape of a kanji.
+const IGNORED = /[\u0300-\u036f]|[\s\u200b]|[\ufe00-\ufe0f]|[\u{e0100}-\u{e01ef}]/gu;
 const KATAKANA_TO_HIRAGANA = -0x60;
 
 /** Text as search compares it: width, case, kana, accents, variant kanji and spacing make no difference. */
@@ -15,10 +17,11 @@ export function foldForSearch(value) {
   return value
     .normalize('NFKD')
     .toLowerCase()
-    .replace(/[\u0300-\u036f\s]/g, '')
+    .replace(IGNORED, '')
     .normalize('NFC')
     .replace(/[ßæœøłđı]/g, (letter) => PLAIN_LATIN[letter])
     .replace(/[ァ-ヶ]/g, (kana) => String.fromCharCode(kana.charCodeAt(0) + KATAKANA_TO_HIRAGANA))
+    .replace(/ゖ/g, 'け')
     .replace(VARIANT_KANJI, (kanji) => COMMON_KANJI[kanji]);
 }
 

@@ -1,1 +1,1 @@
-export const callStandIns = () => ({});
+export const callStandIns = (phone) => ({ dial: async (dialled) => phone.setState({ dialled }) });

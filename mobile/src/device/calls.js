@@ -1,1 +1,3 @@
-export const callAdapters = () => ({});
+import { Linking } from 'react-native';
+
+export const callAdapters = () => ({ dial: (address) => Linking.openURL(address) });

@@ -1,1 +1,1 @@
-export const calls = {};
+export const calls = { cannotDial: 'This device cannot make calls.' };

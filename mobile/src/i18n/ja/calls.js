@@ -1,1 +1,1 @@
-export const calls = {};
+export const calls = { cannotDial: 'この端末では電話をかけられません。' };

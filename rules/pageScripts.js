@@ -1,0 +1,24 @@
+// Scripts that run inside web pages, put there by the gateway or the web view. They are text because Hermes keeps
+// no source of a function, and they avoid the two characters that XHTML would read as markup.
+
+/** Stops copying, cutting, pasting and dragging, by hand or by script. */
+export const CLIPBOARD_GUARD = `(() => {
+  for (const type of ['copy', 'cut', 'paste', 'dragstart', 'drop']) {
+    addEventListener(type, (event) => { event.preventDefault(); event.stopImmediatePropagation(); }, true);
+  }
+  const refuse = () => Promise.reject(new DOMException('Blocked by company policy', 'NotAllowedError'));
+  for (const name of window.Clipboard ? ['read', 'readText', 'write', 'writeText'] : []) {
+    Reflect.defineProperty(Clipboard.prototype, name, { value: refuse, writable: false, configurable: false });
+  }
+})();`;
+
+/** Tells the app of a form or frame that was stopped, which the web view itself does not. */
+export const REFUSAL_REPORTER = `addEventListener('securitypolicyviolation', (event) => {
+  const type = { 'form-action': 'formRefused', 'frame-src': 'frameRefused' }[event.effectiveDirective];
+  if (type) window.ReactNativeWebView?.postMessage(JSON.stringify({ type, url: event.blockedURI }));
+}, true);`;
+
+/** Tells the app that this page is the server's refusal, with the reason in the script's `data-reason`. */
+export const FAILURE_REPORTER = `window.ReactNativeWebView?.postMessage(
+  JSON.stringify({ type: 'failure', url: location.href, reason: document.currentScript.dataset.reason }));`;
+

@@ -1,1 +1,3 @@
-export const chatDomain = {};
+import { chatSocket } from './socket.js';
+
+export const chatDomain = { listeners: [chatSocket] };

@@ -1,0 +1,68 @@
+import { watchAccess } from '../gate/index.js';
+
+const MOST_BUFFERED_BYTES = 4 * 1024 * 1024;
+const AS_TEXT = { binary: false };
+const POLICY_VIOLATION = 1008;
+
+/** Serialises an event once, however many people get it. */
+export const toFrame = (event) => Buffer.from(JSON.stringify(event));
+
+/** One phone's socket, held under the gate. A class, so that thousands of them share their methods. */
+export class Connection {
+  #ws;
+  #socket;
+  #watch;
+  #answeredPing = true;
+
+  constructor(services, actor, ws, socket) {
+    this.#ws = ws;
+    this.#socket = socket;
+    this.#watch = watchAccess(services, actor, {
+      onChange: ({ policy }, previous) => {
+        if (policy.version !== previous.policy.version) this.tell({ type: 'policy', version: policy.version });
+      },
+      onEnd: (problem) => {
+        this.tell({ type: 'error', code: problem.code });
+        ws.close(POLICY_VIOLATION, problem.code);
+      },
+    });
+    ws.on('pong', () => (this.#answeredPing = true));
+    ws.on('close', this.#watch.stop);
+  }
+
+  get actor() {
+    return this.#watch.actor;
+  }
+
+  get isAdmitted() {
+    return this.#watch.allows();
+  }
+
+  /** For what holds no work data. */
+  tell(event) {
+    this.#write([toFrame(event)]);
+  }
+
+  /** For chat content, which stops the moment that access or the feature does. */
+  deliver(frames) {
+    if (this.isAdmitted && this.actor.policy.features.chat) this.#write(frames);
+  }
+
+  checkPulse() {
+    if (!this.#answeredPing) return this.drop();
+    this.#answeredPing = false;
+    this.#ws.ping();
+  }
+
+  drop() {
+    this.#ws.terminate();
+  }
+
+  #write(frames) {
+    if (this.#ws.bufferedAmount > MOST_BUFFERED_BYTES) return this.drop();
+    // Corked frames leave in one system call.
+    this.#socket.cork();
+    for (const frame of frames) this.#ws.send(frame, AS_TEXT);
+    this.#socket.uncork();
+  }
+}

@@ -19,7 +19,7 @@ export async function startPreviewServer({ port, serverUrl, metroUrl, controls =
   app.use('/panel', express.json(), controls, (error, _req, res, _next) =>
     res.status(400).json({ message: error.message }),
   );
-  app.get('/auth-return', (_req, res) => res.send('You can close this window.'));
+  app.get('/auth-return', (_req, res) => res.sendFile('authReturn.html', { root: projectPath('dev/preview') }));
   if (metroUrl) app.use((req, res) => proxy.web(req, res, { target: metroUrl }));
   else app.use(express.static(BUILT_PREVIEW), (_req, res) => res.sendFile('index.html', { root: BUILT_PREVIEW }));
 

@@ -40,7 +40,7 @@ export const browser = {
   downloadTooLarge: 'Downloads are blocked. File too large to view',
   openInViewer: 'Open in viewer',
   uploadBlocked: 'Web pages cannot take files from this phone',
-  frameBlocked: 'Site not permitted: {{host}}',
+  hostNotPermitted: 'Site not permitted: {{host}}',
   otherAppBlocked: 'Links cannot open other apps',
   noMail: 'Your company has not set up mail in Inro.',
   backToPage: 'Back to the page',

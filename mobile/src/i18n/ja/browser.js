@@ -40,7 +40,7 @@ export const browser = {
   downloadTooLarge: 'ダウンロードはできません。ファイルが大きすぎるため表示もできません',
   openInViewer: 'ビューアで開く',
   uploadBlocked: 'この端末のファイルはWebページに送れません',
-  frameBlocked: '許可されていないサイトです: {{host}}',
+  hostNotPermitted: '許可されていないサイトです: {{host}}',
   otherAppBlocked: 'リンクから他のアプリは開けません',
   noMail: 'Inroのメールは設定されていません。',
   backToPage: 'ページに戻る',

@@ -30,9 +30,28 @@ export const limits = {
   failedSignIns: { windowMs: 15 * MINUTE, perAccountAndAddress: 10, perAccount: 100, perAddress: 1000 },
   passwordMinCharacters: 8,
   passwordMaxCharacters: 256,
+  signInCodes: { digits: 8, tries: 5, validMs: 10 * MINUTE, invitationValidMs: 7 * DAY, perHour: 5 },
+  singleSignOnMs: 10 * MINUTE,
   tokenMs: HOUR,
   sessionMs: 30 * DAY,
   offlineMs: 30 * MINUTE,
+
+  policy: {
+    usageWindows: 100,
+    closedDates: 1000,
+    appPackages: 1000,
+    connectors: 100,
+    allowedHosts: 1000,
+    idleMinutes: 7 * 24 * 60,
+  },
+  extraTimeMs: 31 * DAY,
+
+  calendarRangeDays: 3660,
+  seriesOccurrences: 5000,
+  rangeOccurrences: 100_000,
+  eventAttendees: 200,
+  davItems: 20_000,
+  davItemBytes: 10 * MB,
 
   browserTabs: 10,
   popUpDepth: 5,

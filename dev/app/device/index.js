@@ -15,6 +15,7 @@ export function createStandInDevice() {
   phone.declare({ platform: 'android' });
   return {
     serverUrl: `${window.location.origin}/api`,
+    name: 'Preview phone',
     platform: phone.getState().platform,
     language: navigator.language.split('-')[0],
     appVersion: version,

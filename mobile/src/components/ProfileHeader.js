@@ -2,15 +2,18 @@ import { View } from 'react-native';
 import { makeStyles } from '../theme/index.js';
 import { Avatar } from './Avatar.js';
 import { Icon } from './Icon.js';
+import { Picture } from './Picture.js';
 import { Text } from './Text.js';
 import { Touchable } from './Touchable.js';
 
+const PORTRAIT = 96;
+
 /** The top of a person's page. Its children are RoundActions. */
-export function ProfileHeader({ name, lines = [], children }) {
+export function ProfileHeader({ name, picture, lines = [], children }) {
   const styles = useStyles();
   return (
     <View style={styles.header}>
-      <Avatar name={name} size={96} />
+      {picture ? <Picture source={picture} style={styles.picture} /> : <Avatar name={name} size={PORTRAIT} />}
       <Text role="heading" variant="title" centered selectable style={styles.name}>
         {name}
       </Text>
@@ -40,6 +43,7 @@ export function RoundAction({ icon, label, ...props }) {
 
 const useStyles = makeStyles(({ colors, radius, space }) => ({
   header: { alignItems: 'center', gap: 2, paddingHorizontal: space.sheet },
+  picture: { width: PORTRAIT, height: PORTRAIT, borderRadius: radius.round },
   name: { marginTop: 8 },
   actions: { flexDirection: 'row', gap: 18, marginVertical: 10 },
   action: { alignItems: 'center', gap: 4, minWidth: 64 },

@@ -15,6 +15,7 @@ export function createDevice() {
   const { serverUrl } = Constants.expoConfig.extra;
   return {
     serverUrl,
+    name: Constants.deviceName,
     platform: Platform.OS,
     language: getLocales()[0].languageCode,
     appVersion: Constants.expoConfig.version,

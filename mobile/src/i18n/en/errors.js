@@ -1,5 +1,6 @@
 export const errors = {
   unreachable: 'Inro cannot reach the server. Check your connection.',
+  offline_too_long: 'Inro was offline for more than 30 minutes, so your session ended. Sign in again.',
   invalid_request: 'The server could not accept that. Check what you entered.',
   unauthorized: 'Your session has ended. Sign in again.',
   forbidden: 'Only an administrator can do this.',

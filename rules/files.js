@@ -1,0 +1,38 @@
+import { z } from 'zod';
+import { text } from './fields.js';
+import { limits, MINUTE } from './limits.js';
+
+const EXTENSIONS = {
+  document: 'doc docx docm dot dotx dotm odt ott odg rtf htm html',
+  sheet: 'xls xlsx xlsm xlsb xlt xltx xltm ods ots csv tsv',
+  slides: 'ppt pptx pptm pps ppsx ppsm pot potx odp otp',
+  pdf: 'pdf',
+  text: 'txt text log md json xml yaml yml ini ics vcf eml',
+  image: 'jpg jpeg png gif webp avif tif tiff svg',
+  archive: 'zip 7z',
+};
+
+const KINDS = new Map(
+  Object.entries(EXTENSIONS).flatMap(([kind, list]) => list.split(' ').map((extension) => [extension, kind])),
+);
+
+export const extensionOf = (name) => /\.([^.]+)$/.exec(name)?.[1].trim().toLowerCase() ?? '';
+
+/** What a file's name says that it is: a key of EXTENSIONS, `folder` or `other`. */
+export function fileKindOf({ name, mime = '', isFolder }) {
+  if (isFolder) return 'folder';
+  return KINDS.get(extensionOf(name)) ?? KINDS.get(mime.split('/')[1]) ?? 'other';
+}
+
+export const fileSorts = ['name', 'newest', 'largest'];
+
+/** The widths in pixels at which the Viewer draws a page. */
+export const pageWidths = [1080, 2160, 4096];
+
+export const passwordTries = { count: 3, coolDownMs: 15 * MINUTE };
+
+export const filePasswordSchema = z.object({
+  password: text(limits.passwordMaxCharacters)
+    .min(1)
+    .regex(/^[^\r\n]*$/, 'Must be one line'),
+});

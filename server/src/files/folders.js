@@ -1,0 +1,78 @@
+import { enabledConnectors } from '@inro/rules/connectors.js';
+import { MINUTE } from '@inro/rules/limits.js';
+import { LRUCache } from 'lru-cache';
+import { connectorOf } from '../connectors/index.js';
+import { found } from '../platform/problem.js';
+import { perProcess } from '../platform/process.js';
+import { partsOf, toFileItem } from './items.js';
+import { byName, pageOfFiles } from './listing.js';
+import { insertStoragePaths } from './sql.js';
+import { findPlace, placeOf } from './storage.js';
+import { listEntries } from './webDav.js';
+
+// What operating systems and Office leave beside people's files.
+const CLUTTER = /^(\.|~\$|thumbs\.db$|desktop\.ini$)/i;
+
+const ORDERS = {
+  name: () => 0,
+  newest: (a, b) => (Date.parse(b.modifiedAt) || 0) - (Date.parse(a.modifiedAt) || 0),
+  largest: (a, b) => b.size - a.size,
+};
+
+// WebDAV lists a folder only whole. Later pages come from the listing that gave the first, and so agree with it.
+const listingsOf = perProcess(
+  () => new LRUCache({ maxSize: 200_000, sizeCalculation: (entries) => entries.length + 1, ttl: MINUTE }),
+);
+
+async function sortedEntries(services, actor, { connector, path }, { sort, cursor }) {
+  const cacheKey = JSON.stringify([actor.session.id, connector.id, connector.baseUrl, path, sort]);
+  const kept = cursor && listingsOf(services).get(cacheKey);
+  if (kept) return kept;
+  const entries = (await listEntries(services, actor, { connector, path }))
+    .filter(({ name }) => !CLUTTER.test(name))
+    .map((entry) => ({ ...entry, connector, path: path + entry.name + (entry.isFolder ? '/' : '') }))
+    .sort((a, b) => b.isFolder - a.isFolder || ORDERS[sort](a, b) || byName(a.name, b.name));
+  listingsOf(services).set(cacheKey, entries);
+  return entries;
+}
+
+const rootOf = (connector) => ({ connector, path: '', name: connector.name ?? connector.id, isFolder: true, size: 0 });
+
+function trailTo({ connector, path }) {
+  const names = path.split('/').slice(0, -1);
+  const steps = names.map((name, depth) => ({ connector, name, path: `${names.slice(0, depth + 1).join('/')}/` }));
+  return [rootOf(connector), ...steps];
+}
+
+/** The top is the company's only storage or, where it has several, no folder but a list of them. */
+async function findFolder(services, actor, folderId) {
+  if (!folderId) {
+    return enabledConnectors(actor.policy, 'storage').length > 1 ? null : rootOf(connectorOf(actor, 'storage'));
+  }
+  const place = await findPlace(services, actor, partsOf(folderId)[1]);
+  return found(/(^|\/)$/.test(place.path) && place);
+}
+
+/** A page of a folder, with the `trail` of folders that leads to it. */
+export async function listFolder(services, actor, query) {
+  const folder = await findFolder(services, actor, query.folder);
+  const entries = folder
+    ? await sortedEntries(services, actor, folder, query)
+    : enabledConnectors(actor.policy, 'storage').map(rootOf);
+  const page = pageOfFiles(entries, query, (entry) => entry.name);
+
+  const placed = (entry) => ({
+    ...entry,
+    ...placeOf(actor.tenant, entry.connector, entry.path),
+    name: entry.name.normalize(),
+  });
+  const [listed, trail] = [page.items.map(placed), folder ? trailTo(folder).map(placed) : []];
+  const locks = await insertStoragePaths(services.db, actor.tenant.id, [...listed, ...trail]);
+
+  function toItem(entry) {
+    const encrypted = locks.some(({ key, version }) => key === entry.key && version === entry.version);
+    const item = toFileItem({ ...entry, connectorId: entry.connector.id, encrypted });
+    return entry.isFolder ? { ...item, mime: 'inode/directory', isArchive: false, isFolder: true } : item;
+  }
+  return { ...page, items: listed.map(toItem), trail: trail.map(({ id, name }) => ({ id, name })) };
+}

@@ -1,0 +1,27 @@
+import { limits } from '@inro/rules/limits.js';
+import multer from 'multer';
+import { recordAudit } from '../audit/index.js';
+import { Problem } from '../platform/problem.js';
+import { storeFile } from './stored.js';
+
+const NO_FILE = 'file: Send one file in the multipart field "file"';
+
+const readForm = multer({
+  defParamCharset: 'utf8',
+  limits: { fileSize: limits.uploadBytes, files: 1, fields: 10, fieldSize: 1000 },
+}).single('file');
+
+const refusalOf = (error) =>
+  error.code === 'LIMIT_FILE_SIZE'
+    ? new Problem('too_large', { message: `An upload holds at most ${limits.uploadBytes / 2 ** 20} MB.` })
+    : new Problem('invalid_request', { message: NO_FILE });
+
+export const readUpload = (req, res, next) => readForm(req, res, (error) => next(error && refusalOf(error)));
+
+export async function acceptUpload(services, actor, { upload, name }) {
+  if (!upload) throw new Problem('invalid_request', { message: NO_FILE });
+  const file = { name: name ?? upload.originalname, mime: upload.mimetype, bytes: upload.buffer };
+  const item = await storeFile(services, actor, file);
+  await recordAudit(services.db, actor, 'file.uploaded', { fileId: item.id });
+  return item;
+}

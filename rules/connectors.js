@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { serverAddress } from './addresses.js';
 import { companyAppOptionsSchema, companyAppTypes } from './companyApps.js';
-import { line } from './fields.js';
+import { line, text } from './fields.js';
 import { mailOptionsSchema } from './mail.js';
 
 /** Connectors to a person's own data, which a shared account would expose to colleagues. */
@@ -55,3 +55,13 @@ export const connectorSchema = z.discriminatedUnion('type', [
 
 export const enabledConnectors = (policy, ...types) =>
   policy.connectors.filter((connector) => connector.enabled && types.includes(connector.type));
+
+/** Whether Inro signs in to the connected system with an account that it holds. */
+export const takesAccount = ({ type, options }) =>
+  companyAppTypes.includes(type) ? options.signOn === 'basic' : type !== 'phone';
+
+const secret = text(2000).min(1, 'Must not be empty');
+
+export const passwordAccountSchema = z.strictObject({ username: line(500), password: secret });
+
+export const clientSecretSchema = z.strictObject({ clientSecret: secret });

@@ -1,4 +1,6 @@
-export { AccountRejected, connectorOf, findAccount, saveAccount, withAccount } from './accounts.js';
+export { AccountRejected, connectorOf, findAccount, listAccounts, removeAccount, saveAccount } from './accounts.js';
 export { accountFetch, dispatcherFor, guardedFetch } from './http.js';
 export { checkedTarget } from './network.js';
+export { saveClientSecret } from './oauth.js';
 export { discoverIssuer } from './openId.js';
+export { withAccount } from './withAccount.js';

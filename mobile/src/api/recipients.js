@@ -1,0 +1,1 @@
+export const suggestRecipients = (http, { q }) => http.get('/people/suggestions', { q });

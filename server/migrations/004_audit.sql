@@ -1,8 +1,10 @@
 CREATE TABLE audit_events (
   id bigint GENERATED ALWAYS AS IDENTITY PRIMARY KEY,
   tenant_id text NOT NULL REFERENCES tenants,
-  -- Null for the provider's commands.
+  -- Who acted, as they were known then. Null for the provider's commands and for strangers.
   user_id text REFERENCES users,
+  user_email text,
+  user_name text,
   action text NOT NULL,
   details jsonb NOT NULL,
   occurred_at timestamptz NOT NULL DEFAULT now()

@@ -1,1 +1,3 @@
-export const auditDomain = {};
+import { routes } from './routes.js';
+
+export const auditDomain = { routes };

@@ -1,1 +1,2 @@
+export { auditFilterSchema, exportAudit, listAudit } from './log.js';
 export { recordAudit } from './sql.js';

@@ -1,0 +1,38 @@
+import { pipeline } from 'node:stream/promises';
+import { cursor, id, instant, line } from '@inro/rules/fields.js';
+import { stringify } from 'csv-stringify';
+import { z } from 'zod';
+import { decodeCursor, PAGE_FETCH, toPage } from '../platform/paging.js';
+import { selectEvents } from './sql.js';
+
+const EXPORT_BATCH = 2000;
+const COLUMNS = ['occurredAt', 'action', 'userId', 'userEmail', 'userName', 'details'];
+
+export const auditFilterSchema = z.object({ action: line(), userId: id, from: instant, to: instant, cursor }).partial();
+
+export async function listAudit({ db }, { tenant }, filter) {
+  const beforeId = decodeCursor(filter.cursor, z.string().regex(/^\d{1,18}$/));
+  return toPage(await selectEvents(db, tenant.id, { ...filter, beforeId }, PAGE_FETCH), (event) => event.id);
+}
+
+async function* everyEvent(db, tenantId, filter) {
+  let batch = [];
+  do {
+    batch = await selectEvents(db, tenantId, { ...filter, beforeId: batch.at(-1)?.id }, EXPORT_BATCH);
+    yield* batch;
+  } while (batch.length === EXPORT_BATCH);
+}
+
+/** Streams the log to `destination` as CSV. Excel needs the byte-order mark to read it as UTF-8. */
+export const exportAudit = ({ db }, { tenant }, filter, destination) =>
+  pipeline(
+    everyEvent(db, tenant.id, filter),
+    stringify({
+      bom: true,
+      header: true,
+      columns: COLUMNS,
+      escape_formulas: true,
+      cast: { date: (date) => date.toISOString() },
+    }),
+    destination,
+  );

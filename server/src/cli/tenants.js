@@ -1,6 +1,15 @@
-import { createTenant, setContractActive, tenantWithCode } from '../tenants/index.js';
+import { changeTenant, createTenant, listTenants, setContractActive, tenantWithCode } from '../tenants/index.js';
 
 const CODE = { '--code <code>': 'the company code that people type at sign-in' };
+const NAME = { '--name <name>': "the company's name" };
+const NETWORKS = {
+  '--private-networks <ranges>': "private or loopback ranges that its connectors may reach, as CIDR,CIDR; '' for none",
+};
+
+const withRanges = ({ privateNetworks, ...fields }) => ({
+  ...fields,
+  privateNetworks: privateNetworks?.split(/[\s,]+/).filter(Boolean),
+});
 
 const setContract =
   (active) =>
@@ -11,13 +20,18 @@ export const tenantCommands = [
   {
     name: 'tenant create',
     description: 'take on a company',
-    required: { ...CODE, '--name <name>': "the company's name" },
-    optional: {
-      '--region <country>': 'the country of phone numbers written without one (default: JP)',
-      '--private-networks <ranges>': 'private or loopback ranges that its connectors may reach, as CIDR,CIDR',
-    },
-    run: ({ services, options }) =>
-      createTenant(services, { ...options, privateNetworks: options.privateNetworks?.trim().split(/\s*,\s*/) }),
+    required: { ...CODE, ...NAME },
+    optional: { '--region <country>': 'the country of phone numbers written without one (default: JP)', ...NETWORKS },
+    run: ({ services, options }) => createTenant(services, withRanges(options)),
+  },
+  { name: 'tenant list', description: 'list the companies', run: ({ services }) => listTenants(services.db) },
+  {
+    name: 'tenant set',
+    description: "change a company's name or private networks",
+    required: CODE,
+    optional: { ...NAME, ...NETWORKS },
+    run: async ({ services, options: { code, ...fields } }) =>
+      changeTenant(services, (await tenantWithCode(services, code)).id, withRanges(fields)),
   },
   {
     name: 'tenant suspend',

@@ -1,3 +1,3 @@
 export { announceAccessChange, onAccessChange } from './accessChanges.js';
-export { findTenant, findTenantByCode } from './sql.js';
-export { createTenant, setContractActive, tenantWithCode } from './tenants.js';
+export { accessVersionOf, findTenant, findTenantByCode, listTenants } from './sql.js';
+export { changeTenant, createTenant, setContractActive, tenantWithCode } from './tenants.js';

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-const APP_SCHEME = 'inro://';
+export const APP_SCHEME = 'inro://';
 
 /** An app link is /KIND/ID, on the server's address or on the app's own scheme. */
 export const linkKinds = ['chat', 'file', 'directory'];

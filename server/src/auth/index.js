@@ -1,4 +1,7 @@
-export { findSessions, startSession, checkToken } from './sessions.js';
-export { addUser } from './users.js';
-export { findUserByEmail, findUsers, linkUsersToPeople } from './usersSql.js';
-export { disableUser } from './userChanges.js';
+export { issueToken, listDevices, revokeDevices } from './devices.js';
+export { checkToken, endSession, findSessions, startSession } from './sessions.js';
+export { limitRequests } from './signInLimits.js';
+export { companyAllowing } from './signInMethods.js';
+export { changeUser, disableUser } from './userChanges.js';
+export { addUser, inviteUser, listAccounts } from './users.js';
+export { findUserByEmail, findUsers, findUsersByEmail, linkUsersToPeople } from './usersSql.js';

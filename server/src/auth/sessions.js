@@ -2,8 +2,10 @@ import { limits, MINUTE } from '@inro/rules/limits.js';
 import { hashSecret, newId, newSecret } from '../platform/ids.js';
 import { Problem } from '../platform/problem.js';
 import { announceAccessChange, findTenant } from '../tenants/index.js';
+import { deleteCodesOf } from './codesSql.js';
 import {
   deleteByToken,
+  deleteSessionsOf,
   insertSession,
   markTokenUsed,
   replaceToken,
@@ -16,10 +18,12 @@ function mintToken(now) {
   return { token, tokenHash: hashSecret(token), tokenExpiresAt: new Date(now + limits.tokenMs), now: new Date(now) };
 }
 
-export async function startSession({ db, clock }, user) {
+/** With `passwordHash`, only while that is still the user's, so that a sign-in cannot slip past a reset. */
+export async function startSession({ db, clock }, user, { device, passwordHash } = {}) {
   const { token, ...stored } = mintToken(clock.now());
   const expiresAt = new Date(clock.now() + limits.sessionMs);
-  await insertSession(db, { id: newId(), userId: user.id, expiresAt, ...stored });
+  const session = await insertSession(db, { id: newId(), userId: user.id, expiresAt, device, passwordHash, ...stored });
+  if (!session) throw new Problem('invalid_credentials');
   return { token, user };
 }
 
@@ -53,3 +57,10 @@ export const endSession = (services, token) =>
     if (!owner) throw new Problem('unauthorized');
     await announceAccessChange(services, tx, owner);
   });
+
+/** Ends a user's sessions (all, one `sessionId`, or all but `exceptSessionId`) and unused codes. Gives how many. */
+export async function endAccess(services, tx, { tenantId, id: userId }, which = {}) {
+  await deleteCodesOf(tx, userId);
+  await announceAccessChange(services, tx, { tenantId, userId });
+  return deleteSessionsOf(tx, userId, which);
+}

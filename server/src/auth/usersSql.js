@@ -3,12 +3,18 @@ import { PAGE_FETCH } from '../platform/paging.js';
 export const USER = `users.id, users.tenant_id AS "tenantId", users.email, users.display_name AS "displayName",
   users.role, users.directory_person_id AS "directoryPersonId", users.disabled, users.preferences`;
 
+// What only the person and their administrators see.
+const ACCOUNT = `${USER}, users.mobile, users.password_hash IS NOT NULL AS "hasPassword"`;
+
 export const insertUser = (db, user) =>
   db.row(
-    `INSERT INTO users (id, tenant_id, email, display_name, search_text, role, password_hash)
-     VALUES ($1, $2, $3, $4, $5, $6, $7) ON CONFLICT (tenant_id, email) DO NOTHING RETURNING ${USER}`,
-    [user.id, user.tenantId, user.email, user.displayName, user.searchText, user.role, user.passwordHash],
+    `INSERT INTO users (id, tenant_id, email, display_name, search_text, role, password_hash, mobile)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8) ON CONFLICT (tenant_id, email) DO NOTHING RETURNING ${USER}`,
+    [user.id, user.tenantId, user.email, user.displayName, user.searchText, user.role, user.passwordHash, user.mobile],
   );
+
+export const findAccount = (db, tenantId, id) =>
+  db.row(`SELECT ${ACCOUNT} FROM users WHERE tenant_id = $1 AND id = $2`, [tenantId, id]);
 
 export const findUsers = (db, tenantId, ids) =>
   db.rows(`SELECT ${USER} FROM users WHERE tenant_id = $1 AND id = ANY ($2)`, [tenantId, ids]);
@@ -16,17 +22,25 @@ export const findUsers = (db, tenantId, ids) =>
 export const findUserByEmail = (db, tenantId, email) =>
   db.row(`SELECT ${USER} FROM users WHERE tenant_id = $1 AND email = $2`, [tenantId, email.trim().toLowerCase()]);
 
+export const findUsersByEmail = (db, tenantId, emails) =>
+  db.rows(`SELECT ${USER} FROM users WHERE tenant_id = $1 AND email = ANY ($2)`, [tenantId, emails]);
+
 export const findPasswordHash = async (db, userId) =>
   (await db.row('SELECT password_hash FROM users WHERE id = $1 AND NOT disabled', [userId]))?.password_hash;
 
-export const selectColleagues = (db, tenantId, terms, [afterName, afterId] = ['', '']) =>
-  db.rows(
-    `SELECT id, display_name AS "displayName", email FROM users
-     WHERE tenant_id = $1 AND NOT disabled AND (display_name, id) > ($3, $4)
-       AND NOT EXISTS (SELECT FROM unnest($2::text[]) term WHERE strpos(search_text, term) = 0)
-     ORDER BY display_name, id LIMIT ${PAGE_FETCH}`,
-    [tenantId, terms, afterName, afterId],
-  );
+const searchFor =
+  (columns, condition) =>
+  (db, tenantId, terms, [afterName, afterId] = ['', '']) =>
+    db.rows(
+      `SELECT ${columns} FROM users
+       WHERE tenant_id = $1 AND ${condition} AND (display_name, id) > ($3, $4)
+         AND NOT EXISTS (SELECT FROM unnest($2::text[]) term WHERE strpos(search_text, term) = 0)
+       ORDER BY display_name, id LIMIT ${PAGE_FETCH}`,
+      [tenantId, terms, afterName, afterId],
+    );
+
+export const selectColleagues = searchFor('id, display_name AS "displayName", email', 'NOT disabled');
+export const selectAccounts = searchFor(ACCOUNT, 'true');
 
 /** Sets each `{email, personId}` on the user with that email. A null `personId` unlinks. */
 export const linkUsersToPeople = (db, tenantId, links) =>
@@ -37,7 +51,19 @@ export const linkUsersToPeople = (db, tenantId, links) =>
     [tenantId, links.map(({ email }) => email), links.map(({ personId }) => personId)],
   );
 
-export const updateUser = (db, id) => db.query('UPDATE users SET disabled = true WHERE id = $1', [id]);
+export const updateUser = (db, { id, displayName, searchText, role, mobile, disabled }) =>
+  db.row(
+    `UPDATE users SET display_name = $2, search_text = $3, role = $4, mobile = $5, disabled = $6
+     WHERE id = $1 RETURNING ${ACCOUNT}`,
+    [id, displayName, searchText, role, mobile, disabled],
+  );
+
+export const updatePassword = (db, id, passwordHash) =>
+  db.query('UPDATE users SET password_hash = $2 WHERE id = $1', [id, passwordHash]);
+
+export const mergePreferences = async (db, id, changed) =>
+  (await db.row('UPDATE users SET preferences = preferences || $2 WHERE id = $1 RETURNING preferences', [id, changed]))
+    .preferences;
 
 /** Holds a lock until the commit, so that two administrators cannot remove each other at once. */
 export async function isLastAdministrator(tx, tenantId, userId) {

@@ -1,0 +1,2 @@
+export { unlinkIdentity } from './identities.js';
+export { removeSsoSettings, saveSsoSettings, showSsoSettings } from './settings.js';

@@ -18,8 +18,9 @@ export class Connection {
     this.#ws = ws;
     this.#socket = socket;
     this.#watch = watchAccess(services, actor, {
-      onChange: ({ policy }, previous) => {
-        if (policy.version !== previous.policy.version) this.tell({ type: 'policy', version: policy.version });
+      onChange: ({ policy, extraTimeUntil }, previous) => {
+        const changed = policy.version !== previous.policy.version || extraTimeUntil !== previous.extraTimeUntil;
+        if (changed) this.tell({ type: 'policy', version: policy.version });
       },
       onEnd: (problem) => {
         this.tell({ type: 'error', code: problem.code });

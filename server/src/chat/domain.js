@@ -1,3 +1,12 @@
+import { attachmentSource } from './attachments.js';
+import { routes } from './routes.js';
+import { keepSearchIndex } from './searchIndex.js';
+import { relaySignals } from './signals.js';
 import { chatSocket } from './socket.js';
 
-export const chatDomain = { listeners: [chatSocket] };
+export const chatDomain = {
+  routes,
+  listeners: [chatSocket],
+  fileSources: [attachmentSource],
+  start: [relaySignals, keepSearchIndex],
+};

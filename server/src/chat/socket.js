@@ -4,9 +4,14 @@ import { admitToken } from '../gate/index.js';
 import { Problem } from '../platform/problem.js';
 import { perProcess } from '../platform/process.js';
 import { Connection } from './connection.js';
+import { feedsOf } from './feeds.js';
+import { Receiver } from './receiver.js';
 
 const PULSE_MS = 30 * SECOND;
 const SERVICE_RESTART = 1012;
+
+// After a protocol error the library closes the socket itself, with the fitting code.
+const ignore = () => {};
 
 const socketsOf = perProcess((services) => {
   const connections = new Map();
@@ -22,17 +27,29 @@ const socketsOf = perProcess((services) => {
   return { server, connections };
 });
 
-async function upgrade(services, req, socket, head) {
-  const { server, connections } = socketsOf(services);
-  const actor = await admitToken(services, new URLSearchParams(req.url.split('?')[1]).get('token') ?? '');
-  if (!services.bus.isListening()) throw new Problem('unavailable');
-  server.handleUpgrade(req, socket, head, (ws) => {
-    const connection = new Connection(services, actor, ws, socket);
-    connections.set(ws, connection);
-    ws.on('error', () => {}).on('close', () => connections.delete(ws));
-    ws.on('message', () => connection.tell({ type: 'pong' }));
-    connection.tell({ type: 'ready', policyVersion: actor.policy.version });
+// A function of its own, so that the listeners do not keep the upgrade request in memory.
+function serve(services, person, connection, ws) {
+  const { connections } = socketsOf(services);
+  const receiver = new Receiver(services, connection, ws);
+  connections.set(ws, connection);
+  person.connections.add(connection);
+  ws.on('message', (data) => receiver.receive(data));
+  ws.on('error', ignore).on('close', () => {
+    connections.delete(ws);
+    person.connections.delete(connection);
   });
+  connection.tell({ type: 'ready' });
+}
+
+async function upgrade(services, req, socket, head) {
+  const actor = await admitToken(services, new URLSearchParams(req.url.split('?')[1]).get('token') ?? '');
+  if (socket.destroyed) return;
+  // Before the handshake, so that nothing sent after the socket opens is missed.
+  const person = await feedsOf(services).subscribe(actor.user.id, socket);
+  if (!services.bus.isListening()) throw new Problem('unavailable');
+  socketsOf(services).server.handleUpgrade(req, socket, head, (ws) =>
+    serve(services, person, new Connection(services, actor, ws, socket), ws),
+  );
 }
 
 function closeSockets(services) {

@@ -1,0 +1,1 @@
+export { pushToSession } from './signals.js';

@@ -1,0 +1,39 @@
+import { id, instant } from '@inro/rules/fields.js';
+import { searchTerms } from '@inro/rules/search.js';
+import { z } from 'zod';
+import { decodeCursor, PAGE_FETCH, toPage } from '../platform/paging.js';
+import { found } from '../platform/problem.js';
+import { gramsOfTerm } from './grams.js';
+import { withTitles } from './rooms.js';
+import { selectOwnRoom, selectRoomNames } from './roomsSql.js';
+import { selectMatches } from './searchSql.js';
+import { toMessage } from './shapes.js';
+
+const FIRST_BLOCKS = 64;
+const WIDENING = 16;
+const MOST_GRAMS = 24;
+const FROM_THE_NEWEST = ['infinity', '', 0];
+
+/** A common word fills its page from the newest few blocks, so the search looks further back only as it must. */
+async function findNewest(db, criteria) {
+  for (let blockCount = FIRST_BLOCKS; ; blockCount *= WIDENING) {
+    const { rows, horizon } = await selectMatches(db, { ...criteria, blockCount });
+    if (!horizon || (rows.length === PAGE_FETCH && new Date(rows.at(-1).createdAt) > horizon)) return rows;
+  }
+}
+
+/** Messages that hold every word of `q`, newest first, each with its `roomTitle`. */
+export async function searchMessages({ db }, actor, { q, roomId, cursor }) {
+  const userId = actor.user.id;
+  if (roomId) found(await selectOwnRoom(db, userId, roomId));
+  const terms = searchTerms(q);
+  const grams = terms.flatMap(gramsOfTerm).slice(0, MOST_GRAMS);
+  const before = decodeCursor(cursor, z.tuple([instant, id, z.int32()])) ?? FROM_THE_NEWEST;
+  const rows = terms.length > 0 ? await findNewest(db, { userId, roomId, terms, grams, before }) : [];
+
+  const roomIds = rows.map((row) => row.roomId);
+  const rooms = await withTitles(db, actor, await selectRoomNames(db, userId, roomIds));
+  const titles = new Map(rooms.map((room) => [room.id, room.title]));
+  const hits = rows.map((row) => ({ ...toMessage(row), roomTitle: titles.get(row.roomId) }));
+  return toPage(hits, (hit) => [hit.createdAt, hit.roomId, hit.position]);
+}

@@ -36,6 +36,7 @@ export default {
     './plugins/withContainer.cjs',
     './plugins/withAppLinks.cjs',
     './plugins/withCalls.cjs',
+    './plugins/withoutDebugSigning.cjs',
   ],
   extra: { serverUrl },
 };

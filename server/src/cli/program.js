@@ -5,10 +5,12 @@ import { readSettings } from '../platform/settings.js';
 import { createServices } from '../services.js';
 import { tenantWithCode } from '../tenants/index.js';
 import { accountCommands } from './accounts.js';
+import { auditCommands } from './audit.js';
 import { connectorCommands } from './connectors.js';
 import { directoryCommands } from './directory.js';
 import { operationCommands } from './operations.js';
 import { policyCommands } from './policy.js';
+import { ssoCommands } from './sso.js';
 import { tenantCommands } from './tenants.js';
 
 /**
@@ -19,6 +21,8 @@ const commands = [
   ...operationCommands,
   ...tenantCommands,
   ...accountCommands,
+  ...ssoCommands,
+  ...auditCommands,
   ...policyCommands,
   ...connectorCommands,
   ...directoryCommands,

@@ -13,10 +13,13 @@ const secretKey = z
 
 const commaList = z.string().transform((list) => list.split(',').map((item) => item.trim()));
 
-const publicUrl = z
-  .url({ protocol: /^https?$/, error: 'Set it to the address at which phones reach this server' })
-  .transform((address) => new URL(address))
-  .refine((url) => url.protocol === 'https:' || isLoopbackHost(url.hostname), 'Must be https, except on localhost')
+const secureUrl = (error) =>
+  z
+    .url({ protocol: /^https?$/, error })
+    .transform((address) => new URL(address))
+    .refine((url) => url.protocol === 'https:' || isLoopbackHost(url.hostname), 'Must be https, except on localhost');
+
+const publicUrl = secureUrl('Set it to the address at which phones reach this server')
   .refine((url) => url.href === `${url.origin}/`, 'Must have no path')
   .transform((url) => url.origin);
 
@@ -32,7 +35,7 @@ const environmentSchema = z.object({
   GATEWAY_DOMAIN: z.hostname().toLowerCase().optional(),
   SMTP_URL: z.url({ protocol: /^smtps?$/ }).optional(),
   MAIL_FROM: z.string().optional(),
-  SMS_URL: z.url({ protocol: /^https?$/ }).optional(),
+  SMS_URL: secureUrl("Set it to the SMS gateway's address").transform(String).optional(),
   CHAT_RATE_LIMIT: z.coerce.number().int().positive().default(limits.chatEventsPerSecond),
   CONVERSION_WORKERS: z.coerce.number().int().min(0).default(2),
   ANDROID_PACKAGE: z.string().default('app.inro'),

@@ -1,19 +1,13 @@
-import { findSessions, checkToken } from '../auth/index.js';
+import { checkToken, findSessions } from '../auth/index.js';
 import { bearerToken } from '../platform/http/endpoint.js';
 import { Problem } from '../platform/problem.js';
-import { currentPolicy } from '../policy/index.js';
-import { findTenant } from '../tenants/index.js';
+import { actorOf } from './actors.js';
 import { refusalOf } from './rules.js';
-
-export async function loadCompany(services, tenantId) {
-  const [tenant, policy] = await Promise.all([findTenant(services.db, tenantId), currentPolicy(services.db, tenantId)]);
-  return { tenant, policy };
-}
 
 /** The actor, `{session, user, tenant, policy}`, if they may have what `needs` describes. */
 async function admit(services, signedIn, needs) {
   if (!signedIn) throw new Problem('unauthorized');
-  const actor = { ...signedIn, ...(await loadCompany(services, signedIn.user.tenantId)) };
+  const actor = await actorOf(services, signedIn);
   const refusal = refusalOf(actor, needs, services.clock.now());
   if (refusal) throw refusal;
   return actor;

@@ -2,7 +2,7 @@ import { findSessions } from '../auth/index.js';
 import { Problem } from '../platform/problem.js';
 import { perProcess } from '../platform/process.js';
 import { onAccessChange } from '../tenants/index.js';
-import { loadCompany } from './admit.js';
+import { actorOf } from './actors.js';
 import { admittedUntil, refusalOf } from './rules.js';
 
 const SWEEP_MS = 250;
@@ -20,12 +20,10 @@ const watcherOf = perProcess((services) => {
   async function recheck(batch) {
     const sessionIds = batch.map(({ actor }) => actor.session.id);
     const signedIn = new Map((await findSessions(services, sessionIds)).map((entry) => [entry.session.id, entry]));
-    const companies = new Map();
     for (const watch of batch) {
-      const { session, tenant } = watch.actor;
-      if (!companies.has(tenant.id)) companies.set(tenant.id, await loadCompany(services, tenant.id));
-      const actor = { ...signedIn.get(session.id), ...companies.get(tenant.id) };
-      if (!actor.session) end(watch, new Problem('unauthorized'));
+      const entry = signedIn.get(watch.actor.session.id);
+      const actor = entry && (await actorOf(services, entry));
+      if (!actor) end(watch, new Problem('unauthorized'));
       if (!watches.has(watch)) continue;
       const previous = watch.actor;
       const refusal = refusalOf(actor, watch.needs, clock.now());

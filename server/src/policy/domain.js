@@ -1,4 +1,5 @@
 import { startPolicy } from './changes.js';
+import { deleteOldNotices } from './notices.js';
 import { routes } from './routes.js';
 
-export const policyDomain = { routes, onTenantCreated: startPolicy };
+export const policyDomain = { routes, onTenantCreated: startPolicy, cleanUp: deleteOldNotices };

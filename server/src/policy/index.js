@@ -1,2 +1,3 @@
-export { changePolicy } from './changes.js';
+export { changePolicy, policyHistory, rollBackPolicy, versionSchema } from './changes.js';
+export { periodsOf } from './hours.js';
 export { currentPolicy } from './sql.js';

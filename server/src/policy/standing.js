@@ -1,0 +1,40 @@
+import { zoneOffsetMs } from '@inro/rules/openPeriods.js';
+import { selectCheckIn, upsertCheckIn } from './checkInsSql.js';
+import { periodsOf } from './hours.js';
+
+const LONG_AGO = new Date(0);
+
+const inDates = ({ start, end }) => ({ start: new Date(start), end: new Date(end) });
+
+// It names the person and the company too, so that a cold start takes one request.
+function describe(actor, now, idleMs) {
+  const { policy, user, tenant, extraTimeUntil } = actor;
+  return {
+    ...policy,
+    serverTime: new Date(now),
+    zoneOffsetMs: zoneOffsetMs(policy.timezone, now),
+    openPeriods: periodsOf(actor, now)?.map(inDates) ?? null,
+    extraTimeUntil: now < extraTimeUntil ? new Date(extraTimeUntil) : null,
+    idleMs,
+    user,
+    tenant: { id: tenant.id, code: tenant.code, name: tenant.name, region: tenant.region },
+  };
+}
+
+/** The policy as it applies to this person now. `idleMs` is the time since their app last checked in. */
+export async function standingOf({ db, clock }, actor) {
+  const checkedInAt = await selectCheckIn(db, actor.session.id);
+  const now = clock.now();
+  return describe(actor, now, Math.max(0, now - (checkedInAt ?? now)));
+}
+
+/** Notes that the app is open in front of its owner. No other request counts, so a call cannot put off the lock. */
+export async function checkIn({ db, clock }, actor) {
+  await upsertCheckIn(db, actor.session.id, new Date(clock.now()));
+  return describe(actor, clock.now(), 0);
+}
+
+/** Keeps a locked app locked through a restart, whatever the idle limit becomes. */
+export async function noteLock({ db }, actor) {
+  await upsertCheckIn(db, actor.session.id, LONG_AGO);
+}

@@ -50,7 +50,12 @@ export function containerStandIns(phone) {
     ...storage,
     clock: { now: () => Date.now() + state().clockOffsetMs },
     appState: { current: appState, subscribe: (listener) => follow(phone, appState, listener) },
-    network: { subscribe: (listener) => follow(phone, () => state().online, listener) },
+    network: {
+      subscribe(listener) {
+        listener(state().online);
+        return follow(phone, () => state().online, listener);
+      },
+    },
     clipboard: clipboardStandIn(phone),
     screenLock: {
       isSet: async () => state().screenLock !== 'none',

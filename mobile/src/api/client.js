@@ -45,6 +45,7 @@ export function createHttp({ serverUrl, readToken, keepToken, onRefusal }) {
         if (!token || !REFRESHABLE.includes(error.code)) throw error;
         await refresh(token);
         token = readToken();
+        if (!token) throw error;
         return send(config, token);
       });
     } catch (error) {
@@ -55,9 +56,15 @@ export function createHttp({ serverUrl, readToken, keepToken, onRefusal }) {
 
   return {
     ...verbsOf(request),
+    readToken,
     /** Verbs whose requests all end when `signal` aborts. */
     until: (signal) => verbsOf((config) => request({ ...config, signal })),
     /** Verbs that send just this token, or none, and never touch the session. */
     withToken: (token) => verbsOf((config) => send(config, token)),
+    /** A client that goes on with the present token, refreshes and all, after the session has let go of it. */
+    detach() {
+      let token = readToken();
+      return createHttp({ serverUrl, readToken: () => token, keepToken: (next) => (token = next), onRefusal() {} });
+    },
   };
 }

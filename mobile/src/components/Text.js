@@ -1,5 +1,6 @@
 import { Text as NativeText } from 'react-native';
 import { useSession } from '../session/context.js';
+import { useConfinement } from '../session/useConfinement.js';
 import { makeStyles, useTheme } from '../theme/index.js';
 
 // Manrope has no Japanese, and a phone's fallback font would not be bold.
@@ -10,11 +11,13 @@ export function Text({ variant = 'body', tone = 'text', bold, centered, selectab
   const styles = useStyles();
   const { colors, type } = useTheme();
   const canSelect = useSession((state) => Boolean(selectable && state.policy?.copyPasteAllowed));
+  const confine = useConfinement(props.onLayout);
   const needsSystemFont = type[variant].fontFamily && BEYOND_MANROPE.test(children);
   return (
     <NativeText
       {...props}
       selectable={canSelect}
+      onLayout={canSelect ? confine : props.onLayout}
       style={[
         styles[variant],
         { color: colors[tone] },

@@ -1,64 +1,109 @@
 import { createStore } from 'zustand';
 import { logOut } from '../api/auth.js';
 import { createHttp } from '../api/client.js';
-import { fetchPolicy } from '../api/policy.js';
+import { reportAppCheck, reportLock } from '../api/policy.js';
+import { createChecks, SERVER_HOLDS } from './checks.js';
+import { createIdleLock } from './idleLock.js';
+import { createReachability } from './reachability.js';
 import { createWorkspace } from './workspace.js';
 
-const NOBODY = { token: null, user: null, tenant: null, policy: null };
+const NOBODY = { token: null, user: null, tenant: null, policy: null, hours: null, appCheck: null };
 
-/** Who is signed in, and whether they may work. `status` is `starting`, `signedOut`, `held` or `active`. */
+/**
+ * Who is signed in, and whether they may work. `status` is `starting`, `signedOut`, `held` or `active`, and only
+ * `active` has a workspace. A held session's `reason` is `locked`, a finding of the app-list check or an error code.
+ */
 export function createSession(device) {
   const store = createStore(() => ({ status: 'starting', reason: null, online: true, workspace: null, ...NOBODY }));
-  const http = createHttp({
-    serverUrl: device.serverUrl,
-    readToken: () => store.getState().token,
-    keepToken,
-    onRefusal,
-  });
-  const session = { store, http, start, begin, recheck, signOut, onRefusal };
+  const readToken = () => store.getState().token;
+  const http = createHttp({ serverUrl: device.serverUrl, readToken, keepToken, onRefusal });
+  const idleLock = createIdleLock(device, () => reportLock(http).catch(() => {}));
+  const reachability = createReachability(device, store);
+  let starting;
+  let keystoreWork = Promise.resolve();
+  let wiping = Promise.resolve();
 
+  const outcomes = { open, hold, signOut, failAppCheck, wiped: () => wiping };
+  const checks = createChecks({ device, store, http, idleLock, reachability }, outcomes);
+  const session = { ...checks, store, http, start, begin, signOut, onRefusal };
+
+  // One at a time, so that a slow write cannot bring back a token that was erased after it.
+  const inKeystore = (work) => (keystoreWork = keystoreWork.then(work, work));
+
+  // On disk before its first use, which is what retires the token that it replaces.
   async function keepToken(token) {
-    await device.keystore.write(token);
-    store.setState({ token });
+    const replaced = readToken();
+    await inKeystore(() => device.keystore.write(token));
+    if (readToken() === replaced) store.setState({ token });
   }
 
+  function open() {
+    const workspace = store.getState().workspace ?? createWorkspace({ device, session });
+    store.setState({ status: 'active', reason: null, workspace });
+  }
+
+  /** The one wipe. */
   function leave(state) {
     const { workspace } = store.getState();
     store.setState({ ...state, workspace: null });
-    return workspace?.wipe();
+    if (workspace) wiping = workspace.wipe();
   }
 
-  async function signOut(reason = null) {
-    logOut(http, store.getState().token).catch(() => {});
-    await Promise.all([leave({ status: 'signedOut', reason, ...NOBODY }), device.keystore.erase()]);
+  function hold(reason) {
+    leave({ status: 'held', reason });
+  }
+
+  async function forget(state) {
+    checks.dropPending();
+    leave({ ...NOBODY, ...state });
+    reachability.reset();
+    await Promise.all([wiping, inKeystore(() => device.keystore.erase())]);
+  }
+
+  function signOut(reason = null) {
+    if (readToken()) logOut(http, readToken()).catch(() => {});
+    return forget({ status: 'signedOut', reason });
+  }
+
+  function failAppCheck(appCheck) {
+    const parting = http.detach();
+    reportAppCheck(parting, appCheck)
+      .finally(() => logOut(http, parting.readToken()))
+      .catch(() => {});
+    return forget({ status: 'held', reason: appCheck.finding, appCheck });
   }
 
   /** Reacts to an error code from the server, whether it came by HTTP or on the socket. */
   function onRefusal(code) {
+    // Sign-in, too, can learn that the contract is inactive.
+    if (!readToken() && code !== 'contract_inactive') return;
     if (code === 'unauthorized' || code === 'connector_unauthorized') signOut(code);
-    if (code === 'contract_inactive' || code === 'outside_usage_hours') leave({ status: 'held', reason: code });
-  }
-
-  async function recheck() {
-    try {
-      const { user, tenant, ...policy } = await fetchPolicy(http);
-      const workspace = store.getState().workspace ?? createWorkspace({ device, session });
-      store.setState({ status: 'active', reason: null, user, tenant, policy, workspace });
-    } catch (error) {
-      const { token, workspace } = store.getState();
-      if (token && !workspace) store.setState({ status: 'held', reason: error.code });
+    if (SERVER_HOLDS.includes(code)) {
+      checks.dropPending();
+      reachability.found();
+      hold(code);
     }
+    if (code === 'outside_usage_hours') checks.recheck();
+    if (code === 'unreachable' || code === 'feature_disabled' || code === 'forbidden') checks.recheckUnlessBusy();
   }
 
-  async function start() {
-    const token = await device.keystore.read();
+  async function resume() {
+    // A keystore that the phone has reset cannot be read, which is the same as an empty one.
+    const token = await device.keystore.read().catch(() => null);
     store.setState(token ? { token } : { status: 'signedOut' });
-    if (token) await recheck();
+    await checks.recheck();
+  }
+
+  /** Takes up the stored session, once. It needs no screen, and does not count as use. */
+  function start() {
+    return (starting ??= resume());
   }
 
   async function begin(token) {
+    checks.dropPending();
     await keepToken(token);
-    await recheck();
+    idleLock.release();
+    await checks.recheck();
   }
 
   return session;

@@ -9,7 +9,7 @@ const FRESH_MS = 30_000;
  */
 export function createWorkspace({ device, session }) {
   const requests = new AbortController();
-  const cleanUps = [];
+  const cleanUps = [() => device.clipboard.clear()];
   const queryClient = new QueryClient({
     defaultOptions: {
       queries: { retry: false, staleTime: FRESH_MS },
@@ -23,7 +23,7 @@ export function createWorkspace({ device, session }) {
     session,
     queryClient,
     http: session.http.until(requests.signal),
-    onWipe: (cleanUp) => void cleanUps.push(cleanUp),
+    onWipe: (cleanUp) => void (requests.signal.aborted ? cleanUp() : cleanUps.push(cleanUp)),
     wipe() {
       requests.abort();
       queryClient.clear();

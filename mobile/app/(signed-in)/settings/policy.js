@@ -1,0 +1,1 @@
+export { AdminPolicyScreen as default } from '../../../src/screens/policy/AdminPolicyScreen.js';

@@ -21,6 +21,12 @@ export const limits = {
   conversionMs: 120 * SECOND,
   conversionPages: 5000,
   uploadBytes: 25 * MB,
+
+  mailRecipients: 500,
+  mailBodyCharacters: 300_000,
+  mailShownBytes: 1 * MB,
+  mailShownTags: 15_000,
+  mailRemoteImageBytes: 5 * MB,
   mailAttachmentBytes: 25 * MB,
 
   importRows: 200_000,

@@ -4,7 +4,6 @@ import { callStandIns } from './calls.js';
 import { containerStandIns } from './container.js';
 import { datePickerStandIns } from './datePicker.js';
 import { documentPickerStandIns } from './documentPicker.js';
-import { htmlViewStandIns } from './htmlView.js';
 import { createPhone } from './phone.js';
 import { socketStandIns } from './socket.js';
 import { webViewStandIns } from './webView.js';
@@ -23,7 +22,6 @@ export function createStandInDevice() {
     ...socketStandIns(phone),
     ...authBrowserStandIns(phone),
     ...webViewStandIns(phone),
-    ...htmlViewStandIns(phone),
     ...documentPickerStandIns(phone),
     ...datePickerStandIns(phone),
     ...callStandIns(phone),

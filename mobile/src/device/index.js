@@ -6,7 +6,6 @@ import { callAdapters } from './calls.js';
 import { containerAdapters } from './container.js';
 import { datePickerAdapters } from './datePicker.js';
 import { documentPickerAdapters } from './documentPicker.js';
-import { htmlViewAdapters } from './htmlView.js';
 import { socketAdapters } from './socket.js';
 import { webViewAdapters } from './webView.js';
 
@@ -23,7 +22,6 @@ export function createDevice() {
     ...socketAdapters(),
     ...authBrowserAdapters(),
     ...webViewAdapters(),
-    ...htmlViewAdapters(),
     ...documentPickerAdapters(),
     ...datePickerAdapters(),
     ...callAdapters(),

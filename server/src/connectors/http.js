@@ -5,8 +5,9 @@ import { perProcess } from '../platform/process.js';
 import { AccountRejected } from './accounts.js';
 import { checkedTarget } from './network.js';
 
-const CONNECTIONS_PER_ORIGIN = 128;
-const SILENCE_MS = 30 * SECOND;
+const FOR_CALLS = { connections: 128, headersTimeout: 30 * SECOND, bodyTimeout: 30 * SECOND };
+// Pages hold event streams and long polls open, and end them when the person leaves.
+const FOR_BROWSING = { headersTimeout: 120 * SECOND, bodyTimeout: 0 };
 
 const agentsOf = perProcess((services) => {
   const agents = new Map();
@@ -14,11 +15,14 @@ const agentsOf = perProcess((services) => {
   return agents;
 });
 
-function guardedConnector(services, tenant) {
+function guardedConnector(services, tenant, privateOnly) {
   const connect = buildConnector({});
   return (options, callback) =>
     checkedTarget(services, tenant, options.hostname)
       .then(({ address, servername, isPrivate }) => {
+        if (privateOnly && !isPrivate) {
+          throw new Problem('address_not_allowed', { message: 'This works only inside private networks.' });
+        }
         if (options.protocol !== 'https:' && !isPrivate) {
           throw new Problem('address_not_allowed', { message: 'Outside private networks, a connector needs https.' });
         }
@@ -28,13 +32,12 @@ function guardedConnector(services, tenant) {
 }
 
 /** An undici dispatcher that reaches only what this tenant may. Tenants share no connection. */
-export function dispatcherFor(services, tenant) {
+export function dispatcherFor(services, tenant, { browsing = false, privateOnly = false } = {}) {
   const agents = agentsOf(services);
-  const key = [tenant.id, ...tenant.privateNetworks].join(' ');
+  const key = `${tenant.id} ${browsing} ${privateOnly} ${tenant.privateNetworks}`;
   if (!agents.has(key)) {
-    const timeouts = { headersTimeout: SILENCE_MS, bodyTimeout: SILENCE_MS };
-    const connect = guardedConnector(services, tenant);
-    agents.set(key, new Agent({ connect, connections: CONNECTIONS_PER_ORIGIN, ...timeouts }));
+    const connect = guardedConnector(services, tenant, privateOnly);
+    agents.set(key, new Agent({ connect, ...(browsing ? FOR_BROWSING : FOR_CALLS) }));
   }
   return agents.get(key);
 }
@@ -45,7 +48,7 @@ export const guardedFetch = (services, tenant) => (url, init) =>
     throw error.cause instanceof Problem ? error.cause : new Problem('connector_unavailable', { cause: error });
   });
 
-const authorizationOf = ({ username, password, accessToken }) =>
+export const authorizationOf = ({ username, password, accessToken }) =>
   accessToken ? `Bearer ${accessToken}` : `Basic ${Buffer.from(`${username}:${password}`).toString('base64')}`;
 
 /** `fetch` signed in as `account`, which goes only to the connector's own origin. */

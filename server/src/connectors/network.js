@@ -3,11 +3,15 @@ import { Problem } from '../platform/problem.js';
 
 // Link-local addresses, where clouds keep their metadata services, can never be granted.
 const GRANTABLE_RANGES = ['loopback', 'private', 'uniqueLocal', 'carrierGradeNat'];
+// The metadata services of Azure, Alibaba, AWS and Google that lie outside that range.
+const CLOUD_INTERNALS = ['168.63.129.16', '100.100.100.200', 'fd00:ec2::254', 'fd20:ce::254'];
+const GLOBAL_IPV6 = ipaddr.parseCIDR('2000::/3');
 
 /** `private` for an address in the tenant's own networks, `public`, or `forbidden`. */
 export function classifyAddress(text, privateNetworks) {
   const address = ipaddr.process(text);
-  if (address.range() === 'unicast') return 'public';
+  if (CLOUD_INTERNALS.includes(address.toString())) return 'forbidden';
+  if (address.range() === 'unicast' && (address.kind() === 'ipv4' || address.match(GLOBAL_IPV6))) return 'public';
   const isGranted = privateNetworks
     .map((network) => ipaddr.parseCIDR(network))
     .some((network) => network[0].kind() === address.kind() && address.match(network));

@@ -8,6 +8,7 @@ import { connectorsDomain } from './connectors/domain.js';
 import { contactsDomain } from './contacts/domain.js';
 import { directoryDomain } from './directory/domain.js';
 import { filesDomain } from './files/domain.js';
+import { gateDomain } from './gate/domain.js';
 import { linksDomain } from './links/domain.js';
 import { mailDomain } from './mail/domain.js';
 import { operationsDomain } from './operations/domain.js';
@@ -29,12 +30,14 @@ export const domains = [
   auditDomain,
   policyDomain,
   authDomain,
+  gateDomain,
   connectorsDomain,
   ssoDomain,
   filesDomain,
   viewerDomain,
-  chatDomain,
+  // Before chat, because a company app behind the gateway may have a /chat socket of its own.
   browserDomain,
+  chatDomain,
   directoryDomain,
   callsDomain,
   mailDomain,

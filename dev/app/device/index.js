@@ -5,6 +5,7 @@ import { containerStandIns } from './container.js';
 import { datePickerStandIns } from './datePicker.js';
 import { documentPickerStandIns } from './documentPicker.js';
 import { createPhone } from './phone.js';
+import { shellStandIns } from './shell.js';
 import { socketStandIns } from './socket.js';
 import { webViewStandIns } from './webView.js';
 
@@ -19,6 +20,7 @@ export function createStandInDevice() {
     language: navigator.language.split('-')[0],
     appVersion: version,
     ...containerStandIns(phone),
+    ...shellStandIns(phone),
     ...socketStandIns(phone),
     ...authBrowserStandIns(phone),
     ...webViewStandIns(phone),

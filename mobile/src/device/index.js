@@ -6,6 +6,7 @@ import { callAdapters } from './calls.js';
 import { containerAdapters } from './container.js';
 import { datePickerAdapters } from './datePicker.js';
 import { documentPickerAdapters } from './documentPicker.js';
+import { shellAdapters } from './shell.js';
 import { socketAdapters } from './socket.js';
 import { webViewAdapters } from './webView.js';
 
@@ -19,6 +20,7 @@ export function createDevice() {
     language: getLocales()[0].languageCode,
     appVersion: Constants.expoConfig.version,
     ...containerAdapters(serverUrl),
+    ...shellAdapters(),
     ...socketAdapters(),
     ...authBrowserAdapters(),
     ...webViewAdapters(),

@@ -1,24 +1,29 @@
 import { useEffect } from 'react';
-import { useOnline, useWorkspace } from '../session/context.js';
-import { createConnection } from './client/connection.js';
+import { useOnline, useSession, useWorkspace } from '../session/context.js';
+import { MessageBanner } from './MessageBanner.js';
+import { useChat } from './useChat.js';
+import { useSocketEvent } from './useSocketEvent.js';
 
+/** Holds the socket open for as long as the app is open for work, and tells the session what comes over it. */
 export function ChatHost() {
-  const { device, session } = useWorkspace();
+  const { device, session, queryClient } = useWorkspace();
+  const chat = useChat();
   const online = useOnline();
+  const enabled = useSession((state) => state.policy?.features.chat);
+
+  useSocketEvent('ready', () => session.recheck());
+  useSocketEvent('policy', () => session.recheck());
+  useSocketEvent('error', ({ code, clientId }) => clientId || session.onRefusal(code));
+  // A phone's socket cannot read why it was refused. Asking over HTTP finds out, and refreshes an old token.
+  useSocketEvent('down', ({ wasReady }) => wasReady || session.recheck());
+  useSocketEvent('synced', () => queryClient.invalidateQueries({ queryKey: ['chat'] }));
+  useSocketEvent('room', ({ roomId }) => queryClient.invalidateQueries({ queryKey: ['chat', 'members', roomId] }));
+
+  // A change of network or a spell in the background often kills a socket without closing it.
   useEffect(() => {
-    const connection = createConnection({
-      openSocket: () =>
-        device.openSocket(`${device.serverUrl.replace(/^http/, 'ws')}/chat?token=${session.store.getState().token}`),
-      timers: globalThis,
-      random: Math.random,
-      onEvent(event) {
-        if (event.type === 'policy' || event.type === 'ready') session.recheck();
-        if (event.type === 'error') session.onRefusal(event.code);
-      },
-      onDown: (wasReady) => wasReady || session.recheck(),
-    });
-    connection.start();
-    return connection.stop;
-  }, [device, session, online]);
-  return null;
+    chat.start({ enabled });
+    return device.appState.subscribe((state) => state === 'active' && chat.start({ enabled }));
+  }, [chat, device, enabled, online]);
+
+  return enabled ? <MessageBanner /> : null;
 }

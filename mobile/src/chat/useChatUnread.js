@@ -1,1 +1,4 @@
-export const useChatUnread = () => 0;
+import { totalUnread } from './client/state.js';
+import { useChatState } from './useChat.js';
+
+export const useChatUnread = () => useChatState(totalUnread);

@@ -1,0 +1,1 @@
+export { ChatListScreen as default } from '../../../src/screens/chat/ChatListScreen.js';

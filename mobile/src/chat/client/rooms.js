@@ -1,0 +1,60 @@
+import { changeRoomSettings, fetchRoom, fetchUnreadRooms, listRooms } from '../../api/chat.js';
+import { fetchPages } from './loader.js';
+import { pickKeys, withChange, withoutRoom, withRooms } from './state.js';
+
+function nullIfNotFound(error) {
+  if (error.code === 'not_found') return null;
+  throw error;
+}
+
+/** Keeps the rooms and their unread counts. */
+export function createRooms({ store, http, load }) {
+  const refreshing = new Set();
+
+  /** Gives the room, or null if one is not in it. */
+  const loadRoom = (roomId) =>
+    load(
+      () => fetchRoom(http, roomId).catch(nullIfNotFound),
+      (state, room) => (room ? withRooms(state, [room]) : withoutRoom(state, roomId)),
+    );
+
+  /** Fetches a room that an event says has changed, or that is not held yet. */
+  async function followUp(event) {
+    if (event.type === 'room') return loadRoom(event.roomId);
+    const roomId = event.type === 'message' && event.message.roomId;
+    if (!roomId || store.getState().rooms[roomId] || refreshing.has(roomId)) return;
+    refreshing.add(roomId);
+    await loadRoom(roomId).finally(() => refreshing.delete(roomId));
+  }
+
+  const loadRooms = (query) =>
+    load(
+      () => listRooms(http, query),
+      (state, { items }) => withRooms(state, items),
+    );
+
+  const reloadRooms = () =>
+    load(
+      () => fetchPages((cursor) => listRooms(http, { cursor }), Object.keys(store.getState().rooms).length),
+      (state, { items }) => {
+        const rooms = pickKeys(state.rooms, (roomId) => state.openRoomIds.includes(roomId));
+        return withRooms({ ...state, rooms }, items);
+      },
+    );
+
+  const reloadUnread = () =>
+    load(
+      () => fetchUnreadRooms(http),
+      (state, rooms) => ({
+        ...state,
+        unread: Object.fromEntries(rooms.map(({ roomId, ...unread }) => [roomId, unread])),
+      }),
+    );
+
+  async function changeSettings(roomId, settings) {
+    await changeRoomSettings(http, { roomId, ...settings });
+    store.setState((state) => withChange(state, 'rooms', roomId, () => settings));
+  }
+
+  return { loadRoom, loadRooms, followUp, changeSettings, reload: () => Promise.all([reloadRooms(), reloadUnread()]) };
+}

@@ -1,10 +1,8 @@
 import { finished } from 'node:stream/promises';
 import { setImmediate as letOthersRun } from 'node:timers/promises';
-import { limits } from '@inro/rules/limits.js';
 import { parse as createParser } from 'csv-parse';
 import { parse } from 'csv-parse/sync';
-import iconv from 'iconv-lite';
-import { chardet } from 'jschardet';
+import { decodeText } from '../../platform/text.js';
 import { bestOf, checkHeader, HEADER_WITHIN_ROWS, likeliestHeader } from './columns.js';
 import { unreadableFile } from './faults.js';
 import { createTable } from './table.js';
@@ -18,17 +16,12 @@ const AS_PEOPLE_SAVE = {
   ltrim: true,
 };
 
-const EXCEL_IN_JAPAN_OR_EUROPE = {
-  includeEncodings: ['ascii', 'utf-8', 'utf-8-sig', 'utf-16', 'utf-16-le', 'cp932', 'cp1252', 'cp1250'],
-  maxBytes: limits.importBytes,
-};
-
 /** A CSV file's table, read with the separator under which it has a header. */
-export async function readCsv(bytes, encoding = chardet.detect(bytes, EXCEL_IN_JAPAN_OR_EUROPE).encoding) {
-  if (!encoding) throw unreadableFile('This is neither a CSV nor an xlsx file. Save it as one, without a password.');
-  if (!iconv.encodingExists(encoding))
-    throw unreadableFile(`The encoding ${encoding} is unknown. Try utf-8, cp932 or windows-1252.`);
-  const text = Buffer.from(iconv.decode(bytes, encoding));
+export async function readCsv(bytes, encoding) {
+  const decoded = decodeText(bytes, encoding);
+  if (!decoded && encoding) throw unreadableFile(`The encoding ${encoding} is unknown. Try utf-8, cp932 or cp1252.`);
+  if (!decoded) throw unreadableFile('This is neither a CSV nor an xlsx file. Save it as one, without a password.');
+  const text = Buffer.from(decoded.text);
 
   const firstRows = { ...AS_PEOPLE_SAVE, to: HEADER_WITHIN_ROWS, skip_records_with_error: true };
   const start = text.subarray(0, CHUNK_BYTES);
@@ -50,5 +43,5 @@ export async function readCsv(bytes, encoding = chardet.detect(bytes, EXCEL_IN_J
     throw unreadableFile(`Row ${table.rowsRead + 1}, column ${error.index + 1}: a quotation mark is never closed.`);
   }
   if (error) throw error;
-  return { ...table, source: { encoding } };
+  return { ...table, source: { encoding: decoded.encoding } };
 }

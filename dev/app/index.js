@@ -1,3 +1,4 @@
+import { screenCalls } from '@inro/mobile/src/calls/screenCalls.js';
 import { Root } from '@inro/mobile/src/Root.js';
 import { registerRootComponent } from 'expo';
 import { createStandInDevice } from './device/index.js';
@@ -9,6 +10,7 @@ if (window.parent === window && window.innerWidth >= WIDE_WINDOW) {
   registerRootComponent(Workbench);
 } else {
   const device = createStandInDevice();
+  screenCalls(device);
   registerRootComponent(function Preview() {
     return <Root device={device} />;
   });

@@ -3,10 +3,13 @@ import { findSandboxing } from '../../server/src/sandbox/index.js';
 
 const here = (name) => fileURLToPath(new URL(name, import.meta.url));
 
-export const plainRunner = { confinement: [process.execPath, here('plainRunner.js')] };
+export const plainRunner = [process.execPath, here('plainRunner.js')];
 
-/** The real sandbox where this machine has it, and a stand-in for each part that it lacks. */
+export const withRoughOffice = () => findSandboxing(here('roughOffice.js'));
+
+/** The real sandbox, with a stand-in for bubblewrap or LibreOffice where one is not installed. */
 export function devSandboxing() {
   const real = findSandboxing();
-  return real.confinement ? real : { ...real, ...plainRunner };
+  const found = real.programs.libreOffice ? real : withRoughOffice();
+  return { ...found, confinement: found.confinement ?? plainRunner };
 }

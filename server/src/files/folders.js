@@ -38,12 +38,6 @@ async function sortedEntries(services, actor, { connector, path }, { sort, curso
 
 const rootOf = (connector) => ({ connector, path: '', name: connector.name ?? connector.id, isFolder: true, size: 0 });
 
-function trailTo({ connector, path }) {
-  const names = path.split('/').slice(0, -1);
-  const steps = names.map((name, depth) => ({ connector, name, path: `${names.slice(0, depth + 1).join('/')}/` }));
-  return [rootOf(connector), ...steps];
-}
-
 /** The top is the company's only storage or, where it has several, no folder but a list of them. */
 async function findFolder(services, actor, folderId) {
   if (!folderId) {
@@ -53,7 +47,6 @@ async function findFolder(services, actor, folderId) {
   return found(/(^|\/)$/.test(place.path) && place);
 }
 
-/** A page of a folder, with the `trail` of folders that leads to it. */
 export async function listFolder(services, actor, query) {
   const folder = await findFolder(services, actor, query.folder);
   const entries = folder
@@ -61,18 +54,13 @@ export async function listFolder(services, actor, query) {
     : enabledConnectors(actor.policy, 'storage').map(rootOf);
   const page = pageOfFiles(entries, query, (entry) => entry.name);
 
-  const placed = (entry) => ({
-    ...entry,
-    ...placeOf(actor.tenant, entry.connector, entry.path),
-    name: entry.name.normalize(),
-  });
-  const [listed, trail] = [page.items.map(placed), folder ? trailTo(folder).map(placed) : []];
-  const locks = await insertStoragePaths(services.db, actor.tenant.id, [...listed, ...trail]);
+  const listed = page.items.map((entry) => ({ ...entry, ...placeOf(actor.tenant, entry.connector, entry.path) }));
+  const locks = await insertStoragePaths(services.db, actor.tenant.id, listed);
 
   function toItem(entry) {
     const encrypted = locks.some(({ key, version }) => key === entry.key && version === entry.version);
-    const item = toFileItem({ ...entry, connectorId: entry.connector.id, encrypted });
+    const item = toFileItem({ ...entry, name: entry.name.normalize(), connectorId: entry.connector.id, encrypted });
     return entry.isFolder ? { ...item, mime: 'inode/directory', isArchive: false, isFolder: true } : item;
   }
-  return { ...page, items: listed.map(toItem), trail: trail.map(({ id, name }) => ({ id, name })) };
+  return { ...page, items: listed.map(toItem) };
 }

@@ -1,10 +1,13 @@
+import { fileKindOf } from '@inro/rules/files.js';
 import { limits } from '@inro/rules/limits.js';
 import multer from 'multer';
 import { recordAudit } from '../audit/index.js';
 import { Problem } from '../platform/problem.js';
+import { askOnce } from '../sandbox/index.js';
 import { storeFile } from './stored.js';
 
 const NO_FILE = 'file: Send one file in the multipart field "file"';
+const LOCKABLE_KINDS = ['document', 'sheet', 'slides', 'pdf', 'archive'];
 
 const readForm = multer({
   defParamCharset: 'utf8',
@@ -18,10 +21,14 @@ const refusalOf = (error) =>
 
 export const readUpload = (req, res, next) => readForm(req, res, (error) => next(error && refusalOf(error)));
 
+// Only for the lock beside a name. Whatever is wrong with a file, the Viewer will say when it is opened.
+const isEncrypted = async (services, file) =>
+  LOCKABLE_KINDS.includes(fileKindOf(file)) && askOnce(services, 'isEncrypted', file).catch(() => false);
+
 export async function acceptUpload(services, actor, { upload, name }) {
   if (!upload) throw new Problem('invalid_request', { message: NO_FILE });
   const file = { name: name ?? upload.originalname, mime: upload.mimetype, bytes: upload.buffer };
-  const item = await storeFile(services, actor, file);
+  const item = await storeFile(services, actor, { ...file, encrypted: await isEncrypted(services, file) });
   await recordAudit(services.db, actor, 'file.uploaded', { fileId: item.id });
   return item;
 }

@@ -1,0 +1,1 @@
+export { ViewerScreen as default } from '../../../src/screens/viewer/ViewerScreen.js';

@@ -38,12 +38,13 @@ export function createChecks({ device, store, http, idleLock, reachability }, ou
 
   async function ask() {
     const userBefore = store.getState().user;
-    const answer = await (idleLock.isAttended() ? checkIn(http) : fetchPolicy(http));
+    const checkedIn = idleLock.isAttended();
+    const answer = await (checkedIn ? checkIn(http) : fetchPolicy(http));
     const { user, tenant, idleMs, serverTime, zoneOffsetMs, openPeriods, extraTimeUntil, ...policy } = answer;
     const hours = readHours(answer, device.clock);
     const appCheck = await checkApps(policy);
     await outcomes.wiped();
-    return { user, userBefore, tenant, policy, hours, idleMs, appCheck };
+    return { user, userBefore, tenant, policy, hours, idleMs, appCheck, checkedIn };
   }
 
   function adopt({ user, userBefore, tenant, policy, hours, idleMs, appCheck }) {
@@ -81,7 +82,10 @@ export function createChecks({ device, store, http, idleLock, reachability }, ou
     pending -= 1;
     if (turn <= counted) return;
     counted = turn;
-    await (result.error ? bear(result.error) : adopt(result));
+    if (result.error) return bear(result.error);
+    await adopt(result);
+    // The server has just confirmed that the absence was short, so the idle time starts afresh.
+    if (!result.checkedIn && store.getState().token && idleLock.isAttended()) await checkIn(http).catch(() => {});
   }
 
   /** Closes the app if the hours or the idle limit in memory say so. */
@@ -104,9 +108,10 @@ export function createChecks({ device, store, http, idleLock, reachability }, ou
     enforce,
     dropPending,
 
-    onBackground() {
-      if (idleLock.isAttended()) recheck();
+    async onBackground() {
+      const lastCheckIn = idleLock.isAttended() && recheck();
       idleLock.leave();
+      await lastCheckIn;
     },
 
     async onForeground() {

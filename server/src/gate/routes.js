@@ -5,14 +5,14 @@ import { grantExtraTime, listExtraTime, revokeExtraTime } from './extraTime.js';
 export const routes = [
   {
     method: 'PUT',
-    path: '/admin/users/:id/extra-time',
+    path: '/admin/users/:userId/extra-time',
     body: z.looseObject({}),
-    handle: ({ services, actor, params, body }) => grantExtraTime(services, actor, params.id, body),
+    handle: ({ services, actor, params, body }) => grantExtraTime(services, actor, params.userId, body),
   },
   {
     method: 'DELETE',
-    path: '/admin/users/:id/extra-time',
-    handle: ({ services, actor, params }) => revokeExtraTime(services, actor, params.id),
+    path: '/admin/users/:userId/extra-time',
+    handle: ({ services, actor, params }) => revokeExtraTime(services, actor, params.userId),
   },
   {
     method: 'GET',

@@ -69,7 +69,9 @@ describe('changing a policy', () => {
   it('loses none of several changes made at once', async () => {
     const admin = await newAdmin();
     const names = ['chat', 'directory', 'browser', 'callerId', 'deviceUploads'];
-    const answers = await Promise.all(names.map((name) => admin.patch('/admin/policy', { features: { [name]: false } })));
+    const answers = await Promise.all(
+      names.map((name) => admin.patch('/admin/policy', { features: { [name]: false } })),
+    );
     assert.deepEqual(answers.map(({ body }) => body.version).sort(), [2, 3, 4, 5, 6]);
     assert.deepEqual(Object.values((await admin.get('/policy')).body.features), Array(5).fill(false));
   });
@@ -77,7 +79,10 @@ describe('changing a policy', () => {
   it('lets only one of two edits of the same version through, on request', async () => {
     const admin = await newAdmin();
     const edit = (name) => admin.patch('/admin/policy?ifVersion=1', { appPackages: [name] });
-    assert.deepEqual((await Promise.all([edit('com.one'), edit('com.two')])).map(outcome).sort(), ['200', '409 conflict']);
+    assert.deepEqual((await Promise.all([edit('com.one'), edit('com.two')])).map(outcome).sort(), [
+      '200',
+      '409 conflict',
+    ]);
   });
 
   it('shows the difference in a dry run', async () => {
@@ -91,9 +96,9 @@ describe('changing a policy', () => {
       sessionIdleMinutes: 15,
     });
     assert.deepEqual(body.changes, [
-      { field: 'features.chat', from: true, to: false },
-      { field: 'appPackages', added: [], removed: ['com.one'] },
       { field: 'usageWindows', added: [saturday], removed: [] },
+      { field: 'appPackages', added: [], removed: ['com.one'] },
+      { field: 'features.chat', from: true, to: false },
     ]);
     assert.equal((await admin.get('/policy')).body.version, 2);
   });

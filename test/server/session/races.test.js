@@ -117,7 +117,9 @@ describe("the app's session on a slow and lossy network", () => {
     assert.equal(app.standing(), 'held app_blocked');
 
     const admin = await company.addAdmin();
-    await eventually(async () => assert.deepEqual((await admin.get(`/admin/users/${person.id}/sessions`)).body.items, []));
+    await eventually(async () =>
+      assert.deepEqual((await admin.get(`/admin/users/${person.id}/sessions`)).body.items, []),
+    );
     assert.deepEqual((await admin.get('/admin/policy/notices')).body.items[0].packages, ['com.recorder']);
     assert.doesNotMatch(JSON.stringify(network.requests), /com\.private|com\.absent/);
   });

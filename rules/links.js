@@ -5,7 +5,7 @@ export const APP_SCHEME = 'inro://';
 /** An app link is /KIND/ID, on the server's address or on the app's own scheme. */
 export const linkKinds = ['chat', 'file', 'directory'];
 
-const LINK_PATH = new RegExp(`^/?(${linkKinds.join('|')})/(?!\\.)((?:[\\w.~:-]|%[\\dA-Fa-f]{2})+)/?(?:[?#].*)?$`);
+const LINK_PATH = new RegExp(`^/?(${linkKinds.join('|')})/(?!\\.)([\\w.~-]+)/?(?:[?#].*)?$`);
 
 /** The route that an app link opens, such as `/chat/abc`, or null for any other address. */
 export function routeOfLink(address, serverUrl) {

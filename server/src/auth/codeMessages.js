@@ -26,11 +26,11 @@ export const codeMessages = {
   ja: {
     invitation: ({ tenant, email, code }) => ({
       subject: `${tenant.name}からInroへの招待`,
-      text: `Inroの確認コード: ${code}（${days}日間有効）\nInroアプリで会社コード ${tenant.code} を入力し、「初めての方・パスワードを忘れた方」を選んでください。アカウントは ${email} です。`,
+      text: `Inroの確認コード: ${code}（${days}日間有効）\nInroアプリで会社コード ${tenant.code} を入力し、「初めての方・パスワード再設定」を選んでください。アカウントは ${email} です。`,
     }),
     ssoInvitation: ({ tenant, email }) => ({
       subject: `${tenant.name}からInroへの招待`,
-      text: `Inroアプリで会社コード ${tenant.code} を入力し、「シングルサインオンで続ける」を選んでください。アカウントは ${email} です。`,
+      text: `Inroアプリで会社コード ${tenant.code} を入力し、「シングルサインオン」を選んでください。アカウントは ${email} です。`,
     }),
     reset: ({ code }) => ({
       subject: 'Inroのパスワード設定',

@@ -2,4 +2,4 @@ import { Stack } from 'expo-router';
 
 export const STACK_OPTIONS = { headerShown: false };
 
-export const PlainStack = () => <Stack screenOptions={STACK_OPTIONS} />;
+export const PlainStack = ({ screenLayout }) => <Stack screenOptions={STACK_OPTIONS} screenLayout={screenLayout} />;

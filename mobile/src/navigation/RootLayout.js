@@ -10,6 +10,7 @@ import { Container } from '../session/Container.js';
 import { useRuntime, useSession } from '../session/context.js';
 import { AppTheme } from '../theme/AppTheme.js';
 import { HEADING_FONT } from '../theme/tokens.js';
+import { useIncomingLinks } from './appLinks.js';
 import { Starting } from './Starting.js';
 
 function Routes() {
@@ -33,6 +34,7 @@ function Routes() {
 
 export function RootLayout() {
   const { session } = useRuntime();
+  useIncomingLinks();
   useEffect(() => void session.start(), [session]);
   return (
     <GestureHandlerRootView>

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Badge } from '../components/Badge.js';
@@ -6,10 +5,18 @@ import { Icon } from '../components/Icon.js';
 import { Text } from '../components/Text.js';
 import { Touchable } from '../components/Touchable.js';
 import { makeStyles } from '../theme/index.js';
-import { usePlaces } from './places.js';
+import { EdgeHandle, MenuButton } from './menu/MenuTriggers.js';
+import { useHome, usePlaces } from './places.js';
 
-// The first three that are offered get a tab.
-const TAB_ORDER = ['mail', 'chat', 'browser', 'directory', 'calendar', 'files', 'contacts', 'settings'];
+const TABS = ['mail', 'chat', 'browser'];
+const RESERVES = ['directory', 'calendar', 'files', 'contacts', 'settings'];
+
+/** A reserve takes the position of each tab that the policy hides. */
+function tabsAmong(places) {
+  const named = (name) => places.find((place) => place.name === name);
+  const reserves = RESERVES.map(named).filter(Boolean);
+  return TABS.map((name) => named(name) ?? reserves.shift()).filter(Boolean);
+}
 
 function Tab({ place, selected, onPress }) {
   const styles = useStyles();
@@ -35,27 +42,31 @@ function Tab({ place, selected, onPress }) {
 
 /** A screen hides it with the navigation option `tabBarStyle: {display: 'none'}`. */
 export function TabBar({ state, descriptors, navigation, insets }) {
-  const { t } = useTranslation();
   const styles = useStyles();
-  const offered = usePlaces();
+  const places = [useHome(), ...tabsAmong(usePlaces())];
   const typing = useKeyboardState((keyboard) => keyboard.isVisible);
   const route = state.routes[state.index];
-  const home = { name: 'index', icon: 'home-outline', title: t('common.places.home') };
-  const tabs = [home, ...TAB_ORDER.flatMap((name) => offered.filter((place) => place.name === name)).slice(0, 3)];
   if (typing) return null;
+  if (descriptors[route.key].options.tabBarStyle?.display === 'none') return <EdgeHandle />;
+
+  const tabs = places.map((place) => (
+    <Tab
+      key={place.name}
+      place={place}
+      selected={place.name === route.name}
+      onPress={() => navigation.navigate(place.name)}
+    />
+  ));
+  const half = Math.ceil(tabs.length / 2);
   return (
-    <View
-      role="tablist"
-      style={[styles.bar, { marginBottom: insets.bottom }, descriptors[route.key].options.tabBarStyle]}
-    >
-      {tabs.map((place) => (
-        <Tab
-          key={place.name}
-          place={place}
-          selected={place.name === route.name}
-          onPress={() => navigation.navigate(place.name)}
-        />
-      ))}
+    <View role="navigation" style={[styles.bar, { marginBottom: insets.bottom }]}>
+      <View role="tablist" style={styles.side}>
+        {tabs.slice(0, half)}
+      </View>
+      <MenuButton />
+      <View role="tablist" style={styles.side}>
+        {tabs.slice(half)}
+      </View>
     </View>
   );
 }
@@ -75,6 +86,7 @@ const useStyles = makeStyles(({ colors, radius, size, space }) => ({
     backgroundColor: colors.card,
     boxShadow: `0 4px 14px ${colors.shadow}`,
   },
+  side: { flex: 1, flexDirection: 'row' },
   tab: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: radius.tabBar },
   selected: { backgroundColor: colors.selected },
   badge: { position: 'absolute', top: -4, left: 17 },

@@ -2,6 +2,9 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { ChatHost } from '../chat/ChatHost.js';
 import { ToastHost } from '../components/Toast.js';
 import { useSession, WorkspaceContext } from '../session/context.js';
+import { LinkFollower } from './appLinks.js';
+import { GestureMenu } from './menu/GestureMenu.js';
+import { offeredOnly } from './OfferedOnly.js';
 import { PlainStack } from './PlainStack.js';
 
 export function WorkspaceLayout() {
@@ -10,9 +13,12 @@ export function WorkspaceLayout() {
   return (
     <WorkspaceContext value={workspace}>
       <QueryClientProvider client={workspace.queryClient}>
-        <PlainStack />
+        <GestureMenu>
+          <PlainStack screenLayout={offeredOnly} />
+          <ToastHost />
+        </GestureMenu>
         <ChatHost />
-        <ToastHost />
+        <LinkFollower />
       </QueryClientProvider>
     </WorkspaceContext>
   );

@@ -1,4 +1,5 @@
 import { enabledConnectors } from '@inro/rules/connectors.js';
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useChatUnread } from '../chat/useChatUnread.js';
 import { useMailUnread } from '../mail/useMailUnread.js';
@@ -33,3 +34,12 @@ export function usePlaces() {
       return { ...place, href: `/${place.name}`, title, unread, label };
     });
 }
+
+/** Home in the shape of a place. */
+export function useHome() {
+  const title = useTranslation().t('common.places.home');
+  return { name: 'index', icon: 'home-outline', tint: 'blue', href: '/', title, label: title };
+}
+
+/** Shows a place, closing any detail screens above it. */
+export const goToPlace = (href) => (router.canDismiss() ? router.dismissTo(href) : router.navigate(href));

@@ -1,1 +1,4 @@
-export const shell = {};
+export const shell = {
+  menu: { title: 'ジェスチャーメニュー', hint: 'スライドして離すか、タップで移動' },
+  withdrawn: '{{name}}は利用できません',
+};

@@ -1,1 +1,39 @@
-export const settings = {};
+export const settings = {
+  preferences: 'Preferences',
+  security: 'Security',
+  signOutTitle: 'Sign out of Inro?',
+  signOutHint: 'Your work is cleared from this phone, and stays with your company.',
+  gestureMode: {
+    full: 'Full',
+    fullHint: 'Every place, in two arcs',
+    simple: 'Simple',
+    simpleHint: 'Four large targets',
+  },
+  theme: { title: 'Theme', system: 'Automatic', light: 'Light', dark: 'Dark' },
+  language: { title: 'Language', system: 'Automatic', en: 'English', ja: '日本語' },
+  account: {
+    title: 'Account',
+    employee: 'Employee',
+    admin: 'Administrator',
+    mobile: 'Mobile number for sign-in codes',
+    managed: 'Your administrator manages these details.',
+  },
+  password: {
+    title: 'Change password',
+    hint: 'This phone stays signed in. Your other devices are signed out.',
+    current: 'Current password',
+    changed: 'Password changed',
+  },
+  devices: {
+    title: 'My devices',
+    hint: 'Lost a phone? Sign it out here.',
+    current: 'This device',
+    unnamed: 'Unnamed device',
+    lastActive: 'Last used: {{when}}',
+    since: 'Signed in on {{date}}',
+    signOut: 'Sign out {{name}}',
+    signOutHint: 'It loses access at once, and clears your work as soon as it is online.',
+    signedOut: 'The device was signed out',
+  },
+  about: { title: 'About Inro', version: 'App version', server: 'Server', policyVersion: 'Policy version' },
+};

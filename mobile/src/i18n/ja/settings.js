@@ -1,1 +1,44 @@
-export const settings = {};
+export const settings = {
+  preferences: '表示と操作',
+  security: 'セキュリティ',
+  signOutTitle: 'サインアウトしますか？',
+  signOutHint: '仕事のデータはこの端末から消去されます。会社側のデータは残ります。',
+  gestureMode: {
+    full: 'フル',
+    fullHint: 'すべての機能を2段で表示',
+    simple: 'シンプル',
+    simpleHint: '大きなボタンを4つ表示',
+  },
+  theme: { title: 'テーマ', system: '自動', light: 'ライト', dark: 'ダーク' },
+  language: { title: '言語', system: '自動', en: 'English', ja: '日本語' },
+  account: {
+    title: 'アカウント',
+    employee: '従業員',
+    admin: '管理者',
+    mobile: '確認コードを受け取る携帯電話番号',
+    managed: 'これらの情報は管理者が管理しています。',
+  },
+  password: {
+    title: 'パスワードの変更',
+    hint: 'この端末はサインインしたままです。ほかの端末はサインアウトされます。',
+    current: '現在のパスワード',
+    changed: 'パスワードを変更しました',
+  },
+  devices: {
+    title: '使用中の端末',
+    hint: '端末をなくしたときは、ここでサインアウトできます。',
+    current: 'この端末',
+    unnamed: '名前のない端末',
+    lastActive: '最終利用: {{when}}',
+    since: '{{date}}にサインイン',
+    signOut: '{{name}}をサインアウト',
+    signOutHint: 'すぐに利用できなくなり、通信でき次第、仕事のデータが消去されます。',
+    signedOut: '端末をサインアウトしました',
+  },
+  about: {
+    title: 'Inroについて',
+    version: 'アプリのバージョン',
+    server: 'サーバー',
+    policyVersion: 'ポリシーのバージョン',
+  },
+};

@@ -77,3 +77,7 @@
 .workbench [role='alert'] {
   color: #c50f1f;
 }
+/* On a phone, a field of several lines grows with its text. */
+textarea {
+  field-sizing: content;
+}

@@ -4,7 +4,7 @@ import { Text } from './Text.js';
 
 const WIDE_CHARACTER = /^[\u2e80-\uffff]/;
 
-function initialsOf(name) {
+export function initialsOf(name) {
   const [first = '', second = ''] = name
     .split(/[\s"'(),.<>@[\]_-]+/)
     .filter(Boolean)

@@ -18,10 +18,10 @@ function translator(lng, translation) {
 
 const translators = { en: translator('en', en), ja: translator('ja', ja) };
 
+export const translatorFor = (chosen, system) => translators[chosen] ?? translators[system] ?? translators.en;
+
 export function AppLanguage({ children }) {
   const chosen = useSession((state) => state.user?.preferences.language);
   const { language } = useDevice();
-  return (
-    <I18nextProvider i18n={translators[chosen] ?? translators[language] ?? translators.en}>{children}</I18nextProvider>
-  );
+  return <I18nextProvider i18n={translatorFor(chosen, language)}>{children}</I18nextProvider>;
 }

@@ -4,7 +4,7 @@ import { useColorScheme } from 'react-native';
 import { MD3DarkTheme, MD3LightTheme, PaperProvider } from 'react-native-paper';
 import { useSession } from '../session/context.js';
 import { oncePer } from '../session/oncePer.js';
-import { ThemeContext, themes } from './index.js';
+import { ThemeContext, themeFor } from './index.js';
 
 const withColors = (base, colors) => ({ ...base, colors: { ...base.colors, ...colors } });
 
@@ -26,7 +26,7 @@ const libraryThemesOf = oncePer(({ dark, colors }) => ({
 export function AppTheme({ children }) {
   const chosen = useSession((state) => state.user?.preferences.theme);
   const system = useColorScheme();
-  const theme = themes[chosen] ?? themes[system] ?? themes.light;
+  const theme = themeFor(chosen, system);
   const { paper, navigation } = libraryThemesOf(theme);
   return (
     <ThemeContext value={theme}>

@@ -15,6 +15,7 @@ const themeOf = (scheme) => ({
 });
 
 export const themes = { light: themeOf('light'), dark: themeOf('dark') };
+export const themeFor = (chosen, system) => themes[chosen] ?? themes[system] ?? themes.light;
 export const ThemeContext = createContext(themes.light);
 export const useTheme = () => useContext(ThemeContext);
 

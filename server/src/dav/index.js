@@ -1,0 +1,4 @@
+export { SEPARATOR, splitId } from './ids.js';
+export { collectionsOf, createItem, orUnreadable, withItem } from './items.js';
+export { calDav, cardDav } from './protocols.js';
+export { readItems } from './snapshots.js';

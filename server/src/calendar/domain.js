@@ -1,1 +1,3 @@
-export const calendarDomain = {};
+import { routes } from './routes.js';
+
+export const calendarDomain = { routes };

@@ -1,0 +1,95 @@
+import { tzOffset } from '@date-fns/tz';
+import { DAY, MINUTE, SECOND } from '@inro/rules/limits.js';
+import ICAL from 'ical.js';
+import { LRUCache } from 'lru-cache';
+import { tzlib_get_ical_block as definitionOf, tzlib_get_timezones as listZones } from 'timezones-ical-library';
+import windowsZones from 'windows-iana';
+import { Problem } from '../platform/problem.js';
+import { parseWall } from './wallTime.js';
+
+// A zone is `{id, offsetAt(instant)}`. Its id is the TZID to write, which UTC and floating times lack.
+export const UTC = { offsetAt: () => 0 };
+
+const IANA_NAMES = new Map(listZones().map((name) => [name.toLowerCase(), name]));
+const ZONE_RULE_STEPS = 200;
+const MOST_CHANGES = 1000;
+
+const isZoneName = (name) => IANA_NAMES.has(name.toLowerCase());
+
+export function zoneNameOf(name) {
+  if (isZoneName(name) && !Number.isNaN(tzOffset(name.toLowerCase(), new Date(0))))
+    return IANA_NAMES.get(name.toLowerCase());
+  throw new Problem('invalid_request', { message: 'timeZone: Write a name such as Asia/Tokyo' });
+}
+
+export const namedZone = (name, id = name) => ({
+  id,
+  offsetAt: (instant) => Math.round(tzOffset(name, new Date(instant)) * MINUTE),
+});
+
+const windowsNames = new LRUCache({ max: 500, memoMethod: (id) => windowsZones.findIana(id, '001')[0] ?? '' });
+
+function readObservance(component) {
+  const valuesOf = (name) => component.getAllProperties(name).flatMap((property) => property.toJSON().slice(3));
+  const offset = (name) => component.getFirstPropertyValue(name).toSeconds() * SECOND;
+  return {
+    dates: [...valuesOf('dtstart'), ...valuesOf('rdate')].map(parseWall),
+    rules: valuesOf('rrule'),
+    before: offset('tzoffsetfrom'),
+    after: offset('tzoffsetto'),
+  };
+}
+
+/** A zone that an item defines itself, such as Outlook's "Customized Time Zone". */
+function definedZone(id, definition, expand) {
+  const observances = definition.getAllSubcomponents().map(readObservance);
+
+  // ical.js would walk each rule from 1601 on, without a bound. A rule's last two years are all that can matter.
+  function changesUpTo(year) {
+    const changes = observances.flatMap(({ dates, rules, before, after }) => {
+      const repeated = rules.flatMap((rule) => {
+        const to = Math.min(Date.UTC(year + 1, 0, 2), rule.until ? parseWall(rule.until) + DAY : Infinity);
+        return expand(rule, { start: dates[0], from: to - 740 * DAY, to }, ZONE_RULE_STEPS);
+      });
+      return [...dates, ...repeated].map((wall) => ({ at: wall - before, before, after }));
+    });
+    return changes.sort((a, b) => a.at - b.at);
+  }
+
+  const byYear = new Map();
+  function offsetAt(instant) {
+    const year = new Date(instant).getUTCFullYear();
+    if (!byYear.has(year)) byYear.set(year, changesUpTo(year));
+    const changes = byYear.get(year);
+    if (changes.length > MOST_CHANGES) throw new Error('Not a real time zone');
+    return changes.findLast(({ at }) => at <= instant)?.after ?? changes[0].before;
+  }
+  return { id, offsetAt };
+}
+
+/** Gives the zone for a TZID of this calendar, and throws for one that nobody defines. */
+export function createZoneFinder(calendar, expand) {
+  function find(id) {
+    // The zone database outlives the copy in an old event. Short names such as EST mean what the item says.
+    if (id.includes('/') && isZoneName(id)) return namedZone(id);
+    const definition = findDefinition(calendar, id);
+    if (definition) return definedZone(id, definition, expand);
+    const name = [id, id.split('/').slice(-2).join('/')].find(isZoneName) ?? windowsNames.memo(id);
+    if (!name) throw new Error('Unknown time zone');
+    return namedZone(name, id);
+  }
+  const zones = new Map();
+  return (id) => zones.get(id) ?? zones.set(id, find(id)).get(id);
+}
+
+const findDefinition = (calendar, id) =>
+  calendar.getAllSubcomponents('vtimezone').find((zone) => zone.getFirstPropertyValue('tzid') === id);
+
+/** Makes sure that the calendar defines this IANA zone, as CalDAV requires, and gives the zone. */
+export function addZone(calendar, name) {
+  if (/^(Etc\/)?UTC$/.test(name)) return UTC;
+  const definition = ICAL.Component.fromString(definitionOf(name)[0]);
+  const id = definition.getFirstPropertyValue('tzid');
+  if (!findDefinition(calendar, id)) calendar.addSubcomponent(definition);
+  return namedZone(name, id);
+}

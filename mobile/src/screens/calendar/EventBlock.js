@@ -1,0 +1,64 @@
+import { View } from 'react-native';
+import { isOff } from '../../calendar/eventTimes.js';
+import { openEvent } from '../../calendar/useEvents.js';
+import { dotted, useEventWords } from '../../calendar/useEventWords.js';
+import { Text } from '../../components/Text.js';
+import { Touchable } from '../../components/Touchable.js';
+import { makeStyles, tintFor, useTheme } from '../../theme/index.js';
+import { GRID_TEXT_SCALE } from './measures.js';
+
+const FRAME = 10;
+
+/** An event at its `place` in the grid. It is an outline until accepted, and struck out once it is off. */
+export function EventBlock({ event, place, narrow }) {
+  const styles = useStyles();
+  const { colors, size, tints, type } = useTheme();
+  const words = useEventWords();
+  const tint = tints[tintFor(event.title)];
+  const isOutline = Boolean(words.standing(event));
+  const lines = Math.max(1, Math.floor((place.height - FRAME) / type.meta.lineHeight));
+  const hasDetail = !narrow && lines > 1;
+  const reach = Math.max(0, size.touch - place.height) / 2;
+  const text = { variant: 'meta', tone: isOutline ? 'text' : 'onFill', maxFontSizeMultiplier: GRID_TEXT_SCALE };
+  return (
+    <Touchable
+      label={words.spoken(event)}
+      hitSlop={{ top: reach, bottom: reach }}
+      onPress={() => openEvent(event)}
+      style={[styles.place, place]}
+    >
+      <View
+        style={[
+          styles.block,
+          narrow && styles.narrow,
+          lines === 1 && styles.oneLine,
+          { borderColor: isOff(event) ? colors.border : tint, backgroundColor: isOutline ? colors.card : tint },
+        ]}
+      >
+        <Text {...text} bold={!narrow} numberOfLines={hasDetail ? lines - 1 : lines} style={isOff(event) && styles.off}>
+          {words.title(event)}
+        </Text>
+        {hasDetail && (
+          <Text {...text} numberOfLines={1}>
+            {dotted(words.hours(event), event.location)}
+          </Text>
+        )}
+      </View>
+    </Touchable>
+  );
+}
+
+const useStyles = makeStyles(({ radius }) => ({
+  place: { position: 'absolute', padding: 1 },
+  block: {
+    flex: 1,
+    paddingHorizontal: 7,
+    paddingVertical: 3,
+    borderWidth: 1.5,
+    borderRadius: radius.small,
+    overflow: 'hidden',
+  },
+  narrow: { paddingHorizontal: 1, paddingVertical: 1, borderRadius: radius.tail },
+  oneLine: { justifyContent: 'center', paddingVertical: 0 },
+  off: { textDecorationLine: 'line-through' },
+}));

@@ -50,16 +50,16 @@ export function createChecks({ device, store, http, idleLock, reachability }, ou
   function adopt({ user, userBefore, tenant, policy, hours, idleMs, appCheck }) {
     const known = store.getState();
     reachability.found();
-    if (policy.version < known.policy?.version) return;
-    if (appCheck?.failed) return outcomes.failAppCheck(appCheck);
+    const overtaken = policy.version < known.policy?.version;
+    if (appCheck?.failed && !overtaken) return outcomes.failAppCheck(appCheck);
     store.setState({
       hours,
-      policy: policy.version === known.policy?.version ? known.policy : policy,
+      policy: policy.version <= known.policy?.version ? known.policy : policy,
       tenant: replaceEqualDeep(known.tenant, tenant),
       // A preference saved while this answer travelled is newer than it.
       user: known.user === userBefore ? replaceEqualDeep(known.user, user) : known.user,
     });
-    if (appCheck) reportSkip(appCheck);
+    if (appCheck && !overtaken) reportSkip(appCheck);
     idleLock.hear(idleMs, policy.sessionIdleMinutes);
     const reason = reasonToHold();
     return reason ? outcomes.hold(reason) : outcomes.open();
@@ -99,7 +99,9 @@ export function createChecks({ device, store, http, idleLock, reachability }, ou
   async function enforceAppList() {
     const { policy } = store.getState();
     const appCheck = policy && (await checkApps(policy));
-    if (appCheck?.failed && store.getState().policy === policy) await outcomes.failAppCheck(appCheck);
+    if (!appCheck || store.getState().policy !== policy) return;
+    if (appCheck.failed) await outcomes.failAppCheck(appCheck);
+    else reportSkip(appCheck);
   }
 
   return {
@@ -107,6 +109,15 @@ export function createChecks({ device, store, http, idleLock, reachability }, ou
     recheckUnlessBusy: () => pending === 0 && recheck(),
     enforce,
     dropPending,
+
+    /** Takes a `policy` event from the socket. One that does not follow from the version in memory is fetched whole. */
+    async onPolicyEvent({ since, changed }) {
+      const { policy } = store.getState();
+      if (!changed || policy?.version !== since) return recheck();
+      store.setState({ policy: { ...policy, ...changed } });
+      enforce();
+      await enforceAppList();
+    },
 
     async onBackground() {
       const lastCheckIn = idleLock.isAttended() && recheck();

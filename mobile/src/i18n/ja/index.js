@@ -7,6 +7,7 @@ export { common } from './common.js';
 export { connectors } from './connectors.js';
 export { contacts } from './contacts.js';
 export { directory } from './directory.js';
+export { editing } from './editing.js';
 export { errors } from './errors.js';
 export { files } from './files.js';
 export { home } from './home.js';

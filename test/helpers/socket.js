@@ -1,18 +1,31 @@
-import { once } from 'node:events';
 import { json } from 'node:stream/consumers';
 import { WebSocket } from 'ws';
 
 const GIVE_UP_MS = 30_000;
 
+function takeFrom(list, matches) {
+  const index = list.findIndex(matches);
+  return index < 0 ? undefined : list.splice(index, 1)[0];
+}
+
 /**
  * The chat socket of a server, once it is `ready`. A refused upgrade rejects with `{status, body}`.
- * `next(type, matches?)` takes the oldest such event not yet taken, `events` holds all, and `closed` gives the code.
+ * `next(type, matches?)` takes the oldest event of that type (or those types) not yet taken, `events` holds all,
+ * and `closed` gives the closing code.
  */
 export async function openSocket({ url }, { token }) {
   const ws = new WebSocket(`${url.replace(/^http/, 'ws')}/chat?token=${token}`);
   const events = [];
-  const taken = new Set();
-  ws.setMaxListeners(0).on('message', (data) => events.push(JSON.parse(data)));
+  const untaken = [];
+  const waiters = [];
+  ws.on('message', (data) => {
+    const event = JSON.parse(data);
+    events.push(event);
+    const waiter = takeFrom(waiters, ({ wants }) => wants(event));
+    if (!waiter) return untaken.push(event);
+    clearTimeout(waiter.timer);
+    waiter.resolve(event);
+  });
   const closed = new Promise((resolve) => ws.on('close', resolve));
   await new Promise((resolve, reject) => {
     ws.on('open', resolve).on('error', reject);
@@ -21,18 +34,15 @@ export async function openSocket({ url }, { token }) {
     });
   });
 
-  async function next(type, matches = () => true) {
-    const signal = AbortSignal.timeout(GIVE_UP_MS);
-    for (;;) {
-      const event = events.find((candidate) => candidate.type === type && !taken.has(candidate) && matches(candidate));
-      if (event) {
-        taken.add(event);
-        return event;
-      }
-      await once(ws, 'message', { signal }).catch(() => {
-        throw new Error(`No such ${type} event. The last were ${JSON.stringify(events.slice(-3))}`);
-      });
-    }
+  function next(type, matches = () => true) {
+    const wants = (event) => [type].flat().includes(event.type) && matches(event);
+    return new Promise((resolve, reject) => {
+      const arrived = takeFrom(untaken, wants);
+      if (arrived) return resolve(arrived);
+      const giveUp = () =>
+        reject(new Error(`No such ${type} event. The last were ${JSON.stringify(events.slice(-3))}`));
+      waiters.push({ wants, resolve, timer: setTimeout(giveUp, GIVE_UP_MS) });
+    });
   }
 
   await next('ready');

@@ -3,6 +3,7 @@ import { z } from 'zod';
 
 const LONGEST_SPELLING = 100;
 const LABEL = /^'?(?:tel|phone|電話)?[\s.:]*/i;
+const REMARK = /\([^\d()]*\)$/;
 const EXTENSION = /[\s,;(]*(?:内線?|ext(?:ension)?|x|#)[\s.:=)]*(\d+)\)?$/i;
 const INVISIBLE = /[\u200b-\u200f\u202a-\u202e\u2060]/g;
 const CALLING_CODE = new RegExp(
@@ -20,7 +21,7 @@ export const regionSchema = z
 /** `{number, extension?}` of a number as someone in `region` types it, with `number` in E.164; otherwise null. */
 export function parsePhone(text, region) {
   if (!text || text.length > LONGEST_SPELLING) return null;
-  const plain = text.normalize('NFKC').replace(INVISIBLE, '').trim().replace(LABEL, '');
+  const plain = text.normalize('NFKC').replace(INVISIBLE, '').trim().replace(LABEL, '').replace(REMARK, '').trim();
   const phone = parsePhoneNumberFromString(plain.replace(EXTENSION, '').replace(/^\(\+/, '+('), {
     defaultCountry: region,
     extract: false,

@@ -38,7 +38,7 @@ export async function peopleOf({ db }, entries) {
 
 /** People in the order of their readings, those whose name matches first. */
 export async function searchPeople(services, actor, { q, cursor, ...filter }) {
-  const [afterRank, afterKey] = decodeCursor(cursor, positionSchema) ?? [BY_NAME, ''];
+  const [afterRank, afterKey] = decodeCursor(cursor, positionSchema) ?? [BY_START_OF_NAME, ''];
   const roster = await filteredRoster(services, actor, filter);
   const rankOf = rankerFor(roster, q);
   const matches = RANKS.map(() => []);

@@ -3,7 +3,7 @@ import { chardet } from 'jschardet';
 
 // What Windows and Excel save in Japan and Europe. Among all encodings, a short file is too often mistaken.
 const WHOLE_FILE_AS_SAVED = {
-  includeEncodings: ['ascii', 'utf-8', 'utf-8-sig', 'utf-16', 'utf-16-le', 'cp932', 'cp1252', 'cp1250'],
+  includeEncodings: ['ascii', 'utf-8', 'utf-16', 'utf-16-le', 'cp932', 'cp1252', 'cp1250'],
   maxBytes: Number.MAX_SAFE_INTEGER,
 };
 

@@ -80,6 +80,7 @@ export const type = {
   body: { fontSize: 16, lineHeight: 21 },
   caption: { fontSize: 14, lineHeight: 19 },
   meta: { fontSize: 12, lineHeight: 16 },
+  tiny: { fontSize: 10, lineHeight: 13 },
 };
 
 export const radius = { card: 21, control: 15, sheet: 24, tabBar: 28, bubble: 14, small: 8, tail: 4, round: 999 };

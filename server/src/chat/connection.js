@@ -1,4 +1,5 @@
 import { watchAccess } from '../gate/index.js';
+import { policyEventFor } from '../policy/index.js';
 
 const MOST_BUFFERED_BYTES = 4 * 1024 * 1024;
 const AS_TEXT = { binary: false };
@@ -18,9 +19,9 @@ export class Connection {
     this.#ws = ws;
     this.#socket = socket;
     this.#watch = watchAccess(services, actor, {
-      onChange: ({ policy, extraTimeUntil }, previous) => {
-        const changed = policy.version !== previous.policy.version || extraTimeUntil !== previous.extraTimeUntil;
-        if (changed) this.tell({ type: 'policy', version: policy.version });
+      onChange: (next, previous) => {
+        const event = policyEventFor(next, previous);
+        if (event) this.tell(event);
       },
       onEnd: (problem) => {
         this.tell({ type: 'error', code: problem.code });

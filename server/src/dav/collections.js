@@ -76,12 +76,19 @@ export async function listCollections(link, { withChangeTags } = {}) {
     homes.set(link.key, home, { noUpdateTTL: true });
     const addresses = [...home.aliases, ...link.knownAs].filter(Boolean).map((address) => address.toLowerCase());
     const resources = await Promise.all(home.urls.map((url) => link.client.propfind(url, home.depth, props)));
-    return resources
+    home.collections = resources
       .flat()
       .filter((resource) => holdsItems(link.protocol, resource))
       .map((resource) => ({ ...toCollection(link, resource), addresses }));
+    return home.collections;
   } catch (error) {
     homes.delete(link.key);
     return refuseAddress(error);
   }
+}
+
+/** One collection, to work on an item in it. The connector checks the right to that item, so a known one will do. */
+export async function findCollection(link, collectionId) {
+  const findIn = (collections) => collections?.find(({ id }) => id === collectionId);
+  return findIn(homesOf(link.services).get(link.key)?.collections) ?? findIn(await listCollections(link));
 }

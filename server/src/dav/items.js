@@ -3,7 +3,7 @@ import { enabledConnectors } from '@inro/rules/connectors.js';
 import { limits } from '@inro/rules/limits.js';
 import { connectorOf } from '../connectors/index.js';
 import { found, Problem } from '../platform/problem.js';
-import { listCollections } from './collections.js';
+import { findCollection, listCollections } from './collections.js';
 import { itemIdOf, itemUrlOf, shortHash, splitId } from './ids.js';
 import { acrossLinks, withLink } from './links.js';
 import { textOf } from './multistatus.js';
@@ -14,10 +14,9 @@ function inCollection(services, actor, protocol, id, work) {
   const { connectorId, collectionId } = splitId(id);
   connectorOf(actor, protocol.connectorType);
   const connector = enabledConnectors(actor.policy, protocol.connectorType).find(({ id }) => id === connectorId);
-  return withLink(services, actor, protocol, found(connector), async (link) => {
-    const collections = await listCollections(link);
-    return work(link.client, found(collections.find(({ id }) => id === collectionId)));
-  });
+  return withLink(services, actor, protocol, found(connector), async (link) =>
+    work(link.client, found(await findCollection(link, collectionId))),
+  );
 }
 
 /** Runs `read`, and answers `unreadable` for an item that it cannot make sense of. */

@@ -1,8 +1,11 @@
 import { isIP } from 'node:net';
+import { domains } from '../server/src/domains.js';
 import { migrate } from '../server/src/platform/migrate.js';
 import { readSettings } from '../server/src/platform/settings.js';
 import { createServer } from '../server/src/server.js';
 import { createServices } from '../server/src/services.js';
+import { framedPagesDomain } from './preview/framedPages.js';
+import { devSandboxing } from './sandboxing/index.js';
 
 /** Sample hosts live on this machine, and no other name resolves, so nothing here can reach the internet. */
 async function lookUpSampleHost(hostname) {
@@ -32,7 +35,13 @@ export const localEnvironment = ({ databaseUrl, port }) => ({
 /** The real server in this process, with a clock that can be moved. */
 export async function startLocalServer({ databaseUrl, port, environment, given }) {
   const settings = readSettings({ ...localEnvironment({ databaseUrl, port }), ...environment });
-  const services = createServices(settings, { clock: createMovableClock(), lookUpHost: lookUpSampleHost, ...given });
+  const services = createServices(settings, {
+    clock: createMovableClock(),
+    lookUpHost: lookUpSampleHost,
+    sandboxing: devSandboxing(),
+    domains: [framedPagesDomain, ...domains],
+    ...given,
+  });
   try {
     await migrate(services);
     return { services, port, url: `http://127.0.0.1:${port}`, ...(await createServer(services)) };

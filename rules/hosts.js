@@ -46,14 +46,15 @@ export function matchesPattern(pattern, url) {
   return wildcard ? hostnameOf(url).endsWith(`.${host}`) : hostnameOf(url) === host;
 }
 
-export const isAllowlisted = (patterns, url) => isWebUrl(url) && patterns.some((pattern) => matchesPattern(pattern, url));
+export const isAllowlisted = (patterns, url) =>
+  isWebUrl(url) && patterns.some((pattern) => matchesPattern(pattern, url));
 
 /** The web address that someone means, with or without its scheme and in full-width letters too, or null. */
 export function parseTypedAddress(typed) {
   const [, start, rest] = /^((?:[^/／]*[/／]{2})?[^/／?#]*[/／]?)(.*)$/s.exec(typed.trim());
   // Only the host is folded: full-width letters in a path name another page.
   const address = start.normalize('NFKC').replace(/。/g, '.') + rest;
-  const hasScheme = /^[a-z][a-z\d+.-]*:(?!\d+([/?#]|$))/i.test(address);
+  const hasScheme = /^(tel|sms):|^[a-z][a-z\d+.-]*:(?!\d+([/?#]|$))/i.test(address);
   const url = parseUrl(hasScheme ? address : `https://${address}`);
   return isWebUrl(url) ? url : null;
 }

@@ -12,13 +12,20 @@ export const CLIPBOARD_GUARD = `(() => {
   }
 })();`;
 
-/** Tells the app of a form or frame that was stopped, which the web view itself does not. */
-export const REFUSAL_REPORTER = `addEventListener('securitypolicyviolation', (event) => {
-  const type = { 'form-action': 'formRefused', 'frame-src': 'frameRefused' }[event.effectiveDirective];
-  if (type) window.ReactNativeWebView?.postMessage(JSON.stringify({ type, url: event.blockedURI }));
-}, true);`;
+/** Tells the app of a form, frame or file picker that was stopped, which the web view itself does not. */
+export const REFUSAL_REPORTER = `(() => {
+  const tell = (type, url) => window.ReactNativeWebView?.postMessage(JSON.stringify({ type, url }));
+  addEventListener('securitypolicyviolation', (event) => {
+    const type = { 'form-action': 'formRefused', 'frame-src': 'frameRefused' }[event.effectiveDirective];
+    if (type) tell(type, event.blockedURI);
+  }, true);
+  addEventListener('click', (event) => {
+    if (event.target.type !== 'file') return;
+    event.preventDefault();
+    tell('upload', location.href);
+  }, true);
+})();`;
 
-/** Tells the app that this page is the server's refusal, with the reason in the script's `data-reason`. */
+/** Tells the app that this page is the server's refusal, with `reason` and `address` in the script's data. */
 export const FAILURE_REPORTER = `window.ReactNativeWebView?.postMessage(
-  JSON.stringify({ type: 'failure', url: location.href, reason: document.currentScript.dataset.reason }));`;
-
+  JSON.stringify({ type: 'failure', url: location.href, ...document.currentScript.dataset }));`;

@@ -15,17 +15,20 @@ const agentsOf = perProcess((services) => {
   return agents;
 });
 
+export function checkTransport({ protocol, isPrivate, privateOnly }) {
+  if (isPrivate) return;
+  if (privateOnly) throw new Problem('address_not_allowed', { message: 'This works only inside private networks.' });
+  if (protocol !== 'https:') {
+    throw new Problem('address_not_allowed', { message: 'Outside private networks, a connector needs https.' });
+  }
+}
+
 function guardedConnector(services, tenant, privateOnly) {
   const connect = buildConnector({});
   return (options, callback) =>
     checkedTarget(services, tenant, options.hostname)
       .then(({ address, servername, isPrivate }) => {
-        if (privateOnly && !isPrivate) {
-          throw new Problem('address_not_allowed', { message: 'This works only inside private networks.' });
-        }
-        if (options.protocol !== 'https:' && !isPrivate) {
-          throw new Problem('address_not_allowed', { message: 'Outside private networks, a connector needs https.' });
-        }
+        checkTransport({ protocol: options.protocol, isPrivate, privateOnly });
         connect({ ...options, hostname: address, servername }, callback);
       })
       .catch(callback);

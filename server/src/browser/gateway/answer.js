@@ -1,0 +1,71 @@
+import { PassThrough } from 'node:stream';
+import { CLIPBOARD_GUARD } from '@inro/rules/pageScripts.js';
+import { Problem } from '../../platform/problem.js';
+import { addedScripts, answerFailure, editPageHeaders } from '../pages.js';
+import { answerHeaders } from './answerHeaders.js';
+import { adaptPolicy, confiningPolicy } from './csp.js';
+import { isDownload, refuseDownload } from './downloads.js';
+import { compressingInto, decodingInto } from './encoding.js';
+import { acceptsGzip } from './request.js';
+import { rewritingInto } from './rewrite.js';
+
+const HTML = /^(text\/html|application\/xhtml\+xml)$/;
+const WITH_LINKS = /^text\/(html|css)$|[/+](xml|json)$|(java|ecma)script$/;
+const PAGE_DESTINATIONS = [undefined, 'document', 'frame', 'iframe', 'object', 'embed'];
+const WORKER_DESTINATIONS = ['worker', 'sharedworker'];
+
+const mediaTypeOf = (headers) =>
+  String(headers['content-type'] ?? '')
+    .split(/[;,]/, 1)[0]
+    .trim()
+    .toLowerCase();
+
+function pageHeaders({ services, sites }, headers, scripts) {
+  const own = String(headers['content-security-policy'] ?? '')
+    .split(',')
+    .filter(Boolean);
+  const adapted = own.map((policy) => adaptPolicy(policy, sites.apps, scripts));
+  headers['content-security-policy'] = [...adapted, confiningPolicy(sites)];
+  return editPageHeaders(services, headers);
+}
+
+function startAnswer(exchange, res, status, upstream, cookies) {
+  const { services, req, actor, sites, app } = exchange;
+  const type = mediaTypeOf(upstream);
+  if (status === 401 && app.options.signOn !== 'none' && req.headers['sec-fetch-mode'] === 'navigate') {
+    throw new Problem('connector_unauthorized', { connectorId: app.id });
+  }
+  if (cookies?.length > 0) res.setHeader('set-cookie', cookies);
+  const hasBody = req.method !== 'HEAD' && status !== 204 && status !== 304 && upstream['content-length'] !== '0';
+  if (hasBody && isDownload(req, type, upstream)) return refuseDownload(exchange, res, type, upstream);
+
+  let headers = answerHeaders(exchange, status, upstream);
+  const destination = req.headers['sec-fetch-dest'];
+  const isHtml = HTML.test(type);
+  const isPage = PAGE_DESTINATIONS.includes(destination) && (isHtml || type.endsWith('xml'));
+  const guards = actor.policy.copyPasteAllowed ? [] : [CLIPBOARD_GUARD];
+  const scripts = isPage && isHtml ? [...guards, ...addedScripts(services)] : [];
+  if (isPage || WORKER_DESTINATIONS.includes(destination)) headers = pageHeaders(exchange, headers, scripts);
+  if (!hasBody || status === 206 || !WITH_LINKS.test(type)) return res.writeHead(status, headers);
+
+  const { 'content-length': _length, 'content-encoding': encoding, ...rewritten } = headers;
+  const compresses = acceptsGzip(req);
+  if (compresses) rewritten['content-encoding'] = 'gzip';
+  res.writeHead(status, rewritten);
+  const rewriter = rewritingInto(compresses ? compressingInto(res) : res, { sites, isHtml, scripts });
+  return decodingInto(rewriter, encoding, () => res.destroy());
+}
+
+/** Starts the answer to the page, and gives the stream that takes the app's body. */
+export function answerFrom(exchange, res, status, upstream) {
+  const { services, req, jar } = exchange;
+  const { forPage, saved } = upstream['set-cookie'] ? jar.take([upstream['set-cookie']].flat(), req.url) : {};
+  if (!saved) return startAnswer(exchange, res, status, upstream, forPage);
+
+  // The page's next request may reach another process, so the jar is stored first.
+  const waiting = new PassThrough();
+  saved
+    .then(() => waiting.pipe(startAnswer(exchange, res, status, upstream, forPage)))
+    .catch((error) => answerFailure(services, req, res, error));
+  return waiting;
+}

@@ -1,0 +1,160 @@
+import assert from 'node:assert/strict';
+import { once } from 'node:events';
+import { PassThrough, Readable } from 'node:stream';
+import { buffer, text } from 'node:stream/consumers';
+import { describe, it } from 'node:test';
+import { brotliCompressSync, gunzipSync, gzipSync } from 'node:zlib';
+import fc from 'fast-check';
+import { createOriginSwap } from '../../../server/src/browser/gateway/originSwap.js';
+import { rewritingInto } from '../../../server/src/browser/gateway/rewrite.js';
+import { answerWith, sendTo, signOn } from '../../helpers/companyApps.js';
+import { setUpGateway } from './setUp.js';
+
+const HTML = { 'content-type': 'text/html' };
+
+describe('swapping origins', () => {
+  const toGateway = createOriginSwap([['http://crm.example', 'https://a1.web.example']]);
+
+  it('finds every spelling of an address, and nothing that only looks like one', () => {
+    const swapped = {
+      'HTTP://CRM.example:80/a': 'https://a1.web.example/a',
+      'url(//crm.example/a.png)': 'url(//a1.web.example/a.png)',
+      '"http:\\/\\/crm.example\\/a"': '"https:\\/\\/a1.web.example\\/a"',
+      'ws://crm.example/live': 'wss://a1.web.example/live',
+      'See https://crm.example.': 'See https://a1.web.example.',
+    };
+    for (const [written, expected] of Object.entries(swapped)) assert.equal(toGateway(written), expected);
+    const kept =
+      'crm.example me@crm.example http://crm.example.org http://crm.example:81 http://mycrm.example http://crm.example@x ?to=http%3A%2F%2Fcrm.example';
+    assert.equal(toGateway(kept), kept);
+  });
+
+  it('gives the same page wherever the network cuts it', async () => {
+    const page =
+      '\xef\xbb\xbf<!-- a > b --><!DOCTYPE html><html lang="ja"><head><script src="/a.js" integrity="sha256-x"></script><a href="http://crm.example:80/a">http://crm.example.org</a>';
+    const expected = page
+      .replace('<head>', '<head><script>guard()</script>')
+      .replace(' integrity="sha256-x"', '')
+      .replace('http://crm.example:80', 'https://a1.web.example');
+    async function survives(cuts) {
+      const edges = [0, ...cuts.sort((one, other) => one - other), page.length];
+      const chunks = edges.slice(1).map((end, index) => Buffer.from(page.slice(edges[index], end), 'latin1'));
+      const sink = new PassThrough();
+      Readable.from(chunks).pipe(rewritingInto(sink, { sites: { toGateway }, isHtml: true, scripts: ['guard()'] }));
+      assert.equal((await buffer(sink)).toString('latin1'), expected);
+    }
+    await fc.assert(fc.asyncProperty(fc.array(fc.nat(page.length), { maxLength: 40, size: 'max' }), survives), {
+      seed: 5,
+      numRuns: 300,
+    });
+  });
+});
+
+describe('pages through the gateway', () => {
+  const world = setUpGateway();
+  const enter = (policy = { copyPasteAllowed: true }) => world.enter({ signOn: 'none' }, { policy });
+
+  it('keep Shift_JIS intact, link to each other, and survive compression', async () => {
+    const { crm, wiki, inro } = world;
+    const { ask, person } = await enter();
+    const japanese = Buffer.from('975c92e8955c', 'hex');
+    const linkTo = ({ origin }) => Buffer.concat([Buffer.from(`<a href="${origin}/a">`), japanese]);
+    const expected = linkTo(await signOn(inro, person, wiki));
+    for (const [encoding, encode] of [
+      ['identity', Buffer.from],
+      ['gzip', gzipSync],
+      ['br', brotliCompressSync],
+    ]) {
+      crm.pages['/'] = answerWith(
+        { ...HTML, 'content-encoding': encoding, 'cache-control': 'max-age=60' },
+        encode(linkTo(wiki)),
+      );
+      assert.deepEqual((await ask('/')).bytes, expected);
+      const { bytes, headers } = await ask('/', { headers: { 'accept-encoding': 'gzip, br' } });
+      assert.deepEqual([gunzipSync(bytes), headers['cache-control']], [expected, 'no-store']);
+    }
+  });
+
+  it('give the app its real addresses back, in headers, queries and saved forms', async () => {
+    const { ask, origin } = await enter();
+    world.crm.pages['/save'] = (req, res) => text(req).then((body) => res.end(body));
+    const form = (site) => String(new URLSearchParams({ link: `${site}/a` }));
+    const headers = { origin, referer: `${origin}/edit`, 'content-type': 'application/x-www-form-urlencoded' };
+    const saved = await ask(`/save?${form(origin)}`, { method: 'POST', headers, body: form(origin) });
+    const [real, seen] = [world.crm.origin, world.lastRequest()];
+    assert.deepEqual(
+      [saved.text, seen.url, seen.headers.origin, seen.headers.referer],
+      [form(real), `/save?${form(real)}`, real, `${real}/edit`],
+    );
+  });
+
+  it('redirect within the allowlist only', async () => {
+    const { ask, origin } = await enter({ browserAllowlist: [world.crm.host, 'news.example'] });
+    async function redirect(location) {
+      world.crm.pages['/a/go'] = answerWith({ location }, '', 302);
+      const { status, headers } = await ask('/a/go');
+      return headers.location ?? status;
+    }
+    assert.equal(await redirect('next?x=1#y'), `${origin}/a/next?x=1#y`);
+    assert.equal(await redirect(`${world.crm.origin}/${Buffer.from('表').toString('latin1')}`), `${origin}/%E8%A1%A8`);
+    assert.equal(await redirect('http://news.example/'), 'https://news.example/');
+    for (const away of [
+      'https://other.example/',
+      '//other.example',
+      '/\\other.example',
+      world.wiki.origin,
+      'intent://x',
+      'http://',
+    ]) {
+      assert.equal(await redirect(away), 403, away);
+    }
+  });
+
+  it('keep the app’s CSP and CORS, beside a policy of the gateway’s own', async () => {
+    const { crm } = world;
+    const { ask, origin } = await enter({ copyPasteAllowed: false });
+    const policy = `script-src 'none'; img-src ${crm.host}`;
+    crm.pages['/'] = answerWith(
+      { ...HTML, 'content-security-policy': policy, 'access-control-allow-origin': crm.origin },
+      '<p>',
+    );
+    const { headers, text: page } = await ask('/');
+    const [apps, gateways] = headers['content-security-policy'].split(', ');
+    assert.equal(apps.replace(/sha256-[^']+/, 'guard'), `script-src 'guard'; img-src ${crm.host} ${origin}`);
+    assert.ok(gateways.includes(origin) && !gateways.includes(crm.host));
+    assert.equal(headers['access-control-allow-origin'], origin);
+    assert.match(page, /^<script>.*'copy'/s);
+    assert.equal((await ask('/', { headers: { 'sec-fetch-dest': 'empty' } })).text, '<p>');
+  });
+
+  it('stream both ways, without waiting for a body to end', async () => {
+    const { origin, cookie } = await enter();
+    const piece = Buffer.alloc(2 * 1024 * 1024, 'a ');
+    for (const type of ['video/mp4', 'text/html']) {
+      world.crm.pages['/echo'] = (req, res) => req.pipe(res.writeHead(200, { 'content-type': type }));
+      const request = sendTo(world.inro, `${origin}/echo`, { method: 'PUT', headers: { cookie }, body: null });
+      request.write(piece);
+      const [response] = await once(request, 'response');
+      await once(response, 'readable');
+      request.end(piece);
+      assert.equal((await buffer(response)).length, 2 * piece.length);
+    }
+  });
+
+  it('end in an error, never a short page, when the app breaks off or sends bad gzip', async () => {
+    const { ask } = await enter();
+    world.crm.pages['/cut'] = (_req, res) => res.writeHead(200, HTML).write('<p>', () => res.destroy());
+    world.crm.pages['/bad'] = answerWith({ ...HTML, 'content-encoding': 'gzip' }, 'not gzip');
+    for (const path of ['/cut', '/bad']) {
+      assert.match(
+        String(
+          await ask(path).then(
+            ({ status }) => status,
+            ({ code }) => code,
+          ),
+        ),
+        /^(502|ECONNRESET)$/,
+      );
+    }
+  });
+});

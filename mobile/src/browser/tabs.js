@@ -50,8 +50,10 @@ export function createTabs() {
       select: (activeId) => set({ activeId }),
       /** This and `openPopUp` give the name of the limit that stood in the way, or null. */
       open: (address, fields) => add({ address, wanted: { address }, ...fields }),
-      openPopUp: (parentId, windowKey) =>
-        ancestorsOf(get().tabs, { parentId }).length > limits.popUpDepth ? 'popUpsTooDeep' : add({ parentId, windowKey }),
+      openPopUp: (parentId, fields) =>
+        ancestorsOf(get().tabs, { parentId }).length > limits.popUpDepth
+          ? 'popUpsTooDeep'
+          : add({ parentId, progress: 1, ...fields }),
       load: (id, address) => update(id, { wanted: { address }, failure: null }),
       close: (id) =>
         set(({ tabs, activeId }) => {

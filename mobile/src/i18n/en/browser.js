@@ -6,12 +6,12 @@ export const browser = {
   addressHint: 'Enter a permitted address',
   notAnAddress: 'Enter a web address, such as wiki.example.com.',
   permittedSites: 'Permitted sites',
+  sitesUnder: 'Any site under {{domain}}',
   nothingPermitted: 'No sites yet',
   nothingPermittedHint: 'Sites and apps appear here once your administrator permits them.',
   forward: 'Forward',
   reload: 'Reload',
   stop: 'Stop loading',
-  startPage: 'Start page',
   tabs: 'Tabs',
   tabsOpen: 'Tabs, {{count}} open',
   openTabs: 'Open tabs',
@@ -43,7 +43,7 @@ export const browser = {
   hostNotPermitted: 'Site not permitted: {{host}}',
   otherAppBlocked: 'Links cannot open other apps',
   noMail: 'Your company has not set up mail in Inro.',
-  backToPage: 'Back to the page',
+  goBack: 'Go back',
   failures: {
     site_not_permitted: {
       title: 'Site not permitted',

@@ -6,12 +6,12 @@ export const browser = {
   addressHint: '許可されたアドレスを入力',
   notAnAddress: 'wiki.example.com のようなアドレスを入力してください。',
   permittedSites: '許可されたサイト',
+  sitesUnder: '{{domain}} 配下のすべてのサイト',
   nothingPermitted: 'サイトはまだありません',
   nothingPermittedHint: '管理者が許可したサイトやアプリがここに表示されます。',
   forward: '進む',
   reload: '再読み込み',
   stop: '読み込みを中止',
-  startPage: 'スタートページ',
   tabs: 'タブ',
   tabsOpen: 'タブ、{{count}}個',
   openTabs: '開いているタブ',
@@ -43,7 +43,7 @@ export const browser = {
   hostNotPermitted: '許可されていないサイトです: {{host}}',
   otherAppBlocked: 'リンクから他のアプリは開けません',
   noMail: 'Inroのメールは設定されていません。',
-  backToPage: 'ページに戻る',
+  goBack: '前に戻る',
   failures: {
     site_not_permitted: {
       title: '許可されていないサイトです',

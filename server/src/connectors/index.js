@@ -1,5 +1,5 @@
 export { AccountRejected, connectorOf, findAccount, listAccounts, removeAccount, saveAccount } from './accounts.js';
-export { accountFetch, dispatcherFor, guardedFetch } from './http.js';
+export { accountFetch, authorizationOf, dispatcherFor, guardedFetch } from './http.js';
 export { checkedTarget } from './network.js';
 export { saveClientSecret } from './oauth.js';
 export { discoverIssuer } from './openId.js';

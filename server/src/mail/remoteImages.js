@@ -1,0 +1,48 @@
+import { limits, MINUTE, SECOND } from '@inro/rules/limits.js';
+import { LRUCache } from 'lru-cache';
+import { guardedFetch } from '../connectors/index.js';
+import { cleanImage } from '../files/index.js';
+import { found, Problem } from '../platform/problem.js';
+import { perProcess } from '../platform/process.js';
+import { readRemoteImageAddresses } from './message.js';
+
+const FETCH_MS = 15 * SECOND;
+const LONGEST_SIDE = 1400;
+
+/** Anyone can write an address into a mail, so the company's own networks are out of its reach. */
+export const publicFetch = (services, tenant) => guardedFetch(services, { ...tenant, privateNetworks: [] });
+
+// A mail's images are asked for together, and should not each read the mail again.
+const addressListsOf = perProcess(
+  (services) =>
+    new LRUCache({
+      max: 100,
+      ttl: MINUTE,
+      ttlAutopurge: true,
+      ignoreFetchAbort: true,
+      fetchMethod: (_key, _stale, { context }) => readRemoteImageAddresses(services, context.actor, context.id),
+    }),
+);
+
+async function download(services, tenant, address) {
+  const init = { signal: AbortSignal.timeout(FETCH_MS), headers: { accept: 'image/*' } };
+  const response = await services.publicFetch(services, tenant)(address.replace(/^http:/i, 'https:'), init);
+  const chunks = [];
+  let size = 0;
+  for await (const chunk of response.body ?? []) {
+    size += chunk.length;
+    if (size > limits.mailRemoteImageBytes) throw new Problem('file_too_large');
+    chunks.push(chunk);
+  }
+  found(response.ok);
+  return Buffer.concat(chunks);
+}
+
+/** The remote image at `position` in a mail, fetched by the server and encoded anew, as `{bytes, mime}`. */
+export async function fetchRemoteImage(services, actor, id, position) {
+  const addresses = await addressListsOf(services).fetch(`${actor.user.id} ${id}`, { context: { actor, id } });
+  const bytes = await download(services, actor.tenant, found(addresses[position])).catch((cause) => {
+    throw cause instanceof Problem ? cause : new Problem('connector_unavailable', { cause });
+  });
+  return cleanImage(services, bytes, { maxSide: LONGEST_SIDE });
+}

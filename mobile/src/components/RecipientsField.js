@@ -1,8 +1,8 @@
 import { addressesIn, isEmail } from '@inro/rules/recipients.js';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { fetchSuggestions } from '../api/directory.js';
 import { useApiQuery } from '../api/hooks.js';
-import { suggestRecipients } from '../api/recipients.js';
 import { makeStyles, useTheme } from '../theme/index.js';
 import { Avatar } from './Avatar.js';
 import { FieldError } from './Field.js';
@@ -41,7 +41,7 @@ function AddressChip({ address, kind = 'plain', onRemove }) {
 }
 
 function Suggestions({ q, chosen, onChoose }) {
-  const { data } = useApiQuery(['recipients'], suggestRecipients, { q }, { enabled: q !== '' });
+  const { data } = useApiQuery(['recipients'], fetchSuggestions, { q }, { enabled: q !== '' });
   return data?.items
     .filter(({ email }) => !chosen.includes(email.toLowerCase()))
     .slice(0, MOST_SUGGESTIONS)

@@ -1,0 +1,1 @@
+export { MailListScreen as default } from '../../../src/screens/mail/MailListScreen.js';

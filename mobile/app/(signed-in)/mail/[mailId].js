@@ -1,0 +1,1 @@
+export { MailScreen as default } from '../../../src/screens/mail/reading/MailScreen.js';

@@ -1,1 +1,0 @@
-export const suggestRecipients = (http, { q }) => http.get('/people/suggestions', { q });

@@ -51,7 +51,8 @@ function dataRowsOf(table) {
   if (table.attribs.role || DomUtils.existsOne(({ name }) => /^(table|img)$/.test(name), table.children)) return null;
   const rows = DomUtils.getElementsByTagName('tr', table).map((row) => childrenNamed(row, /^t[dh]$/));
   const fits = rows.every((cells) => cells.length <= MOST_COLUMNS);
-  return fits && rows.filter((cells) => cells.length > 1).length > 1 ? rows : null;
+  const isGrid = rows.length > 1 && rows.filter((cells) => cells.length > 1).length >= rows.length / 2;
+  return fits && isGrid ? rows : null;
 }
 
 function tableOf(dataRows, marks, depth) {

@@ -31,7 +31,8 @@ export function bodiesOf(node, preferred) {
 /** Every other part that a person might open. `decorates` marks images that the text is likely to embed. */
 export function filesOf(node, parent) {
   if (isMultipart(node)) return (node.childNodes ?? []).flatMap((child) => filesOf(child, node));
-  if (isBody(node) || MACHINE_PARTS.test(node.type)) return [];
+  const repeatsTheText = parent?.type === 'multipart/alternative' && !givenNameOf(node);
+  if (isBody(node) || repeatsTheText || MACHINE_PARTS.test(node.type)) return [];
   return [{ ...node, decorates: parent?.type === 'multipart/related' && node.type.startsWith('image/') }];
 }
 

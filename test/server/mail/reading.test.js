@@ -44,6 +44,11 @@ describe('reading a mail', () => {
     );
   });
 
+  it('does not list another form of the text as an attachment', async () => {
+    const mail = await opened({ text: 'Plain', watchHtml: 'For a watch', html: 'Rich' });
+    assert.deepEqual([mail.bodyText, mail.attachments], ['Rich', []]);
+  });
+
   it('keeps plain text as text, and makes its addresses links', async () => {
     const { bodyHtml } = await opened({ text: '<script>alert(1)</script> https://wiki.example/a' });
     assert.match(bodyHtml, /&lt;script&gt;.*<a href="https:\/\/wiki.example\/a">/);

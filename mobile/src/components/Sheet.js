@@ -19,13 +19,13 @@ export function Sheet({ title, label = title, hint, tall, onClose, children }) {
   const { top, bottom } = useSafeAreaInsets();
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={label} onRequestClose={onClose}>
-      <Pressable
-        role="button"
-        aria-label={t('common.close')}
-        onPress={onClose}
-        style={[StyleSheet.absoluteFill, styles.scrim]}
-      />
       <KeyboardAvoidingView behavior="padding" style={[styles.stage, { paddingTop: top + 32 }]}>
+        <Pressable
+          role="button"
+          aria-label={t('common.close')}
+          onPress={onClose}
+          style={[StyleSheet.absoluteFill, styles.scrim]}
+        />
         <Animated.View entering={RISE} style={[styles.sheet, tall && styles.tall]}>
           <View style={styles.handle} />
           {title && (
@@ -78,7 +78,7 @@ export function SheetAction({ icon, leading, label, hint, destructive, trailing,
 
 const useStyles = makeStyles(({ colors, radius, size, space }) => ({
   scrim: { backgroundColor: colors.scrim },
-  stage: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  stage: { flex: 1, justifyContent: 'flex-end' },
   sheet: {
     flexShrink: 1,
     borderTopLeftRadius: radius.sheet,

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 import { bodyOf, events, eventsOf } from '../helpers/dav.js';
 import { setUpDavPhones } from '../helpers/davSuites/setUp.js';
-import { button, field, see, seeNo, setPhone } from '../helpers/phones.js';
+import { button, field, needsChromium, see, seeNo, setPhone } from '../helpers/phones.js';
 
 const inTokyo = (day, time) => `2027-03-${day}T${time}:00+09:00`;
 const span = (day, from, to) => ({ start: inTokyo(day, from), end: inTokyo(day, to) });

@@ -3,7 +3,7 @@ import { describe, it } from 'node:test';
 import { allPages, contacts } from '../helpers/dav.js';
 import { cardPicture } from '../helpers/davSuites/contacts.js';
 import { setUpDavPhones } from '../helpers/davSuites/setUp.js';
-import { button, field, phoneState, see, seeNo } from '../helpers/phones.js';
+import { button, field, needsChromium, phoneState, see, seeNo } from '../helpers/phones.js';
 
 describe('contacts', needsChromium(), () => {
   const running = setUpDavPhones();

@@ -18,9 +18,9 @@ export const sampleEvents = {
     },
     { title: 'Minato Foods visit', day: 0, time: '1300-1430', location: 'Shinagawa', people: ['mika', 'ken'] },
     { title: 'Launch check-in', day: 0, time: '1330-1430', people: ['yui', 'mika', 'daniel'], undecided: ['mika'] },
-    { title: 'One-to-one with Hiro', day: -14, time: '1600-1645', rule: 'FREQ=WEEKLY', people: ['mika'] },
+    { title: 'Catch-up with Hiro', day: -14, time: '1600-1645', rule: 'FREQ=WEEKLY', people: ['mika'] },
     {
-      title: '朝会',
+      title: '営業朝礼',
       day: -28,
       time: '0845-0900',
       rule: 'FREQ=WEEKLY;BYDAY=MO,TU,WE,TH,FR',

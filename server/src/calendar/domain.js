@@ -1,3 +1,4 @@
+import { accountCheck, calDav } from '../dav/index.js';
 import { routes } from './routes.js';
 
-export const calendarDomain = { routes };
+export const calendarDomain = { routes, accountChecks: [accountCheck(calDav)] };

@@ -1,9 +1,9 @@
 import { calDav, createItem, orUnreadable, withItem } from '../dav/index.js';
-import { found } from '../platform/problem.js';
+import { found, Problem } from '../platform/problem.js';
 import { attendeesOf, changeFacts, detach, removeOccurrence, setSpan, spanFrom, stamp } from './changes.js';
 import { componentsOf, parseDocument, readTiming, writeDocument } from './document.js';
 import { eventIdOf, factsOf, placeOf, textIn, timesOf } from './facts.js';
-import { findOccurrence, isRecurring } from './occurrences.js';
+import { findOccurrence, isRecurring, reachesAhead } from './occurrences.js';
 import { readPeople, setResponse } from './people.js';
 import { readRepeat, RULES, writeRule } from './repeats.js';
 import { reschedule } from './reschedule.js';
@@ -31,7 +31,16 @@ function withEvent(services, actor, { id, version, timeZone }, work, finish) {
 const save = (item, document) =>
   document.calendar.getFirstSubcomponent('vevent') ? item.save(writeDocument(document)) : item.remove();
 
-const changeEvent = (services, actor, request, work) => withEvent(services, actor, request, work, save);
+// Where one override holds for all later occurrences, a change to that one would spill over to them.
+const isEditable = ({ overrides }) => !overrides.some(reachesAhead);
+
+function changeEvent(services, actor, request, work) {
+  function workIfEditable(event) {
+    if (isEditable(event.series)) return work(event);
+    throw new Problem('connector_refused', { message: 'Only the program that made this series can change it.' });
+  }
+  return withEvent(services, actor, request, workIfEditable, save);
+}
 
 const isForOne = (series, { scope }) => scope === 'one' && isRecurring(series);
 
@@ -49,7 +58,7 @@ export const readEvent = (services, actor, request) =>
       ...(master ? readRepeat(master, readTiming(document, master).start) : { repeat: 'custom', repeatUntil: null }),
       notes: textIn(component, 'description'),
       calendarName: collection.name,
-      writable: collection.writable,
+      writable: collection.writable && isEditable(series),
     };
   });
 

@@ -4,6 +4,7 @@ import { dayOf, parseWall, timeOfDay, toInstant, toWall } from './wallTime.js';
 import { UTC } from './zones.js';
 
 const RULE_STEPS = 2 * limits.seriesOccurrences;
+const MOST_TAKE_OVERS = 8;
 
 // Exchange names a day of an all-day series by its local midnight, in UTC, and does not say where local is.
 const dayOfMidnight = (instant) => dayOf(instant + 13 * HOUR);
@@ -52,8 +53,8 @@ export function overridesOf(document, { master, overrides }) {
   return new Map(entries);
 }
 
-function regularOccurrences(document, master, timing, from, to) {
-  const { start } = timing;
+/** The slots from `from` to `to` that a master's rules and dates give. */
+function slotsBetween(document, master, start, from, to) {
   const slotsIn = (name) => readMoments(document, master, name).map((moment) => slotOf(start, moment));
   const repeated = master
     .getAllProperties('rrule')
@@ -66,35 +67,54 @@ function regularOccurrences(document, master, timing, from, to) {
     (slot) => slot >= from && slot <= to && !excluded.has(slot),
   );
   if (slots.length > limits.seriesOccurrences) throw new Error('Too many occurrences');
-  return slots.map((slot) => occurrenceOf(master, { ...timing, start: { ...start, wall: slot } }, slot));
+  return slots;
+}
+
+/** Whether an override holds for all later occurrences too. */
+export const reachesAhead = (component) =>
+  /^thisandfuture$/i.test(component.getFirstProperty('recurrence-id').getParameter('range'));
+
+/** The occurrences that have no override of their own, in the slots that `windowOf(timing, shift)` gives. */
+function regularOccurrences(document, { master }, overrides, windowOf) {
+  if (!master) return [];
+  const { start } = readTiming(document, master);
+  const takeOvers = [...overrides.values()].filter(({ component }) => reachesAhead(component));
+  if (takeOvers.length > MOST_TAKE_OVERS) throw new Error('Too many changes to a series');
+  const stretches = [{ component: master, slot: -Infinity }, ...takeOvers.sort((a, b) => a.slot - b.slot)];
+  return stretches.flatMap(({ component, slot: firstSlot }, position) => {
+    const timing = readTiming(document, component);
+    const shift = component === master ? 0 : slotOf(start, timing.start) - firstSlot;
+    const [from, to] = windowOf({ ...timing, start }, shift);
+    const lastSlot = stretches[position + 1]?.slot ?? Infinity;
+    return slotsBetween(document, master, start, Math.max(from, firstSlot), Math.min(to, lastSlot))
+      .filter((slot) => !overrides.has(slot))
+      .map((slot) => occurrenceOf(component, { ...timing, start: { ...start, wall: slot + shift } }, slot));
+  });
 }
 
 // Google deletes one occurrence by cancelling it.
-const stillHappens = ({ master }) => {
+function stillHappens({ master }) {
   const isLive = master && !isCancelled(master);
   return ({ component }) => !(isLive && isCancelled(component));
-};
+}
 
 /** The occurrences of a series that touch the time between two instants. */
 export function occurrencesBetween(document, series, from, to) {
   const overrides = overridesOf(document, series);
-  const occurrences = [...overrides.values()].filter(stillHappens(series));
-  if (series.master) {
-    const timing = readTiming(document, series.master);
-    const earliest = from - timing.ms;
-    const offsets = [earliest - DAY, earliest + DAY, to - DAY, to + DAY].map(timing.start.zone.offsetAt);
-    const window = [earliest + Math.min(...offsets) - timing.days * DAY, to + Math.max(...offsets)];
-    const regular = regularOccurrences(document, series.master, timing, ...window);
-    occurrences.push(...regular.filter(({ slot }) => !overrides.has(slot)));
-  }
-  return occurrences.filter((occurrence) => occurrence.from < to && (occurrence.to > from || occurrence.from === from));
+  const regular = regularOccurrences(document, series, overrides, ({ start, days, ms }, shift) => {
+    const earliest = from - ms;
+    const offsets = [earliest - DAY, earliest + DAY, to - DAY, to + DAY].map(start.zone.offsetAt);
+    return [earliest + Math.min(...offsets) - days * DAY - shift, to + Math.max(...offsets) - shift];
+  });
+  return [...[...overrides.values()].filter(stillHappens(series)), ...regular].filter(
+    (occurrence) => occurrence.from < to && (occurrence.to > from || occurrence.from === from),
+  );
 }
 
 /** The occurrence in this slot, or the first where no slot is named. */
 export function findOccurrence(document, series, slot) {
-  const timing = series.master && readTiming(document, series.master);
-  slot ??= timing?.start.wall;
-  const override = overridesOf(document, series).get(slot);
-  if (override) return stillHappens(series)(override) && override;
-  return timing && regularOccurrences(document, series.master, timing, slot, slot)[0];
+  slot ??= series.master && readTiming(document, series.master).start.wall;
+  const overrides = overridesOf(document, series);
+  if (overrides.has(slot)) return [overrides.get(slot)].find(stillHappens(series));
+  return regularOccurrences(document, series, overrides, () => [slot, slot])[0];
 }

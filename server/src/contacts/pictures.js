@@ -1,7 +1,7 @@
+import { limits } from '@inro/rules/limits.js';
 import { cardDav, orUnreadable, SEPARATOR, splitId, withItem } from '../dav/index.js';
 import { cleanImage, fileIdOf, openFile } from '../files/index.js';
 import { Problem } from '../platform/problem.js';
-import { limits } from '@inro/rules/limits.js';
 import { CARD_PICTURE, pictureIn } from './card.js';
 import { lineNamed, parseLines } from './lines.js';
 

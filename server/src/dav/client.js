@@ -3,6 +3,7 @@ import { Problem } from '../platform/problem.js';
 import { readMultistatus } from './multistatus.js';
 
 const REFUSALS = { 404: 'not_found', 410: 'not_found', 412: 'conflict', 413: 'too_large', 429: 'rate_limited' };
+const NO_CONDITION = '<c:filter test="allof"/>';
 
 async function collect(resources) {
   const all = [];
@@ -49,7 +50,7 @@ export function createClient(fetch, protocol) {
         root: `c:${protocol.collection}-query`,
         depth: '1',
         props: etagsOnly ? ['d:getetag'] : withData,
-        rest: filter,
+        rest: filter ?? NO_CONDITION,
       }),
     multiget,
     // Proxies rewrite the ETag header of a GET when they compress it, but leave the one in a report alone.

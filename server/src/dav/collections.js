@@ -30,7 +30,7 @@ const refuseAddress = whenNotDav(() => {
 });
 
 /** Where a person's collections are, from a server's root, a principal, a home or one collection (RFC 6764). */
-async function discover({ client, protocol, baseUrl }) {
+export async function discover({ client, protocol, baseUrl }) {
   const probe = (url) => client.propfind(url, '0', ['d:resourcetype', 'd:current-user-principal']);
   const [start = { url: baseUrl, props: {} }] = await probe(baseUrl).catch(
     whenNotDav(() => probe(new URL(protocol.wellKnown, baseUrl))),

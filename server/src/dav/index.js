@@ -1,4 +1,5 @@
 export { SEPARATOR, splitId } from './ids.js';
 export { collectionsOf, createItem, orUnreadable, withItem } from './items.js';
+export { accountCheck } from './links.js';
 export { calDav, cardDav } from './protocols.js';
 export { readItems } from './snapshots.js';

@@ -1,6 +1,7 @@
 import { enabledConnectors } from '@inro/rules/connectors.js';
 import { accountFetch, connectorOf, withAccount } from '../connectors/index.js';
 import { createClient } from './client.js';
+import { discover } from './collections.js';
 
 /** Runs `work(link)`. A link is one person's way into one connector; its `key` names all that is cached for it. */
 export const withLink = (services, actor, protocol, connector, work) =>
@@ -23,3 +24,12 @@ export async function acrossLinks(services, actor, protocol, work) {
   const lists = await Promise.all(connectors.map((connector) => withLink(services, actor, protocol, connector, work)));
   return lists.flat();
 }
+
+/** Tries a new account. A server's root may answer anyone, so this goes as far as the person's own collections. */
+export const accountCheck = (protocol) => ({
+  type: protocol.connectorType,
+  check(services, tenant, connector, account) {
+    const client = createClient(accountFetch(services, tenant, connector, account), protocol);
+    return discover({ client, protocol, baseUrl: connector.baseUrl });
+  },
+});

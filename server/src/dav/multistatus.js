@@ -10,9 +10,13 @@ export const hasChild = (element, name) => childrenNamed(element, name).length >
 export const textOf = (element) => element?.text.trim() || undefined;
 export const hrefsOf = (element) => childrenNamed(element, 'href').map(textOf).filter(Boolean);
 
+const statusOf = (element) => / (\d{3})\b/.exec(childrenNamed(element, 'status')[0]?.text)?.[1];
+
 function toResource(response, baseUrl) {
+  // This is how a server says that it has cut the list short.
+  if (statusOf(response) === '507') throw new Problem('connector_refused');
   const props = childrenNamed(response, 'propstat')
-    .filter((propstat) => / 200\b/.test(childrenNamed(propstat, 'status')[0]?.text))
+    .filter((propstat) => statusOf(propstat) === '200')
     .flatMap((propstat) => childrenNamed(propstat, 'prop')[0]?.children ?? []);
   return {
     url: new URL(hrefsOf(response)[0], baseUrl).href,

@@ -6,7 +6,6 @@ export const calDav = {
   data: 'calendar-data',
   contentType: 'text/calendar; charset=utf-8',
   extension: 'ics',
-  everything: '<c:filter><c:comp-filter name="VCALENDAR"><c:comp-filter name="VEVENT"/></c:comp-filter></c:filter>',
 };
 
 export const cardDav = {
@@ -17,6 +16,4 @@ export const cardDav = {
   data: 'address-data',
   contentType: 'text/vcard; charset=utf-8',
   extension: 'vcf',
-  // No condition at all: a test for FN would hide the cards that have no name.
-  everything: '<c:filter test="allof"/>',
 };

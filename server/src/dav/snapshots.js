@@ -18,11 +18,11 @@ const TURN_MS = 10;
 const snapshotsOf = perProcess(() => new LRUCache({ max: 10_000, maxSize: CACHE_BYTES, ttl: 12 * HOUR }));
 
 // An answer of 5xx has no cause; a server that could not be reached at all has one.
-const failedOnFilter = (error) =>
+const failedOnQuery = (error) =>
   error.code === 'connector_refused' || (error.code === 'connector_unavailable' && !error.cause);
 
 /** A collection's entries by address: `{id, etag, value}`, with no value where the item cannot be read. */
-async function readEntries({ client, protocol }, collection, { filter = protocol.everything, read }, known) {
+async function readEntries({ client, protocol }, collection, { filter, read }, known) {
   const entries = new Map();
   let turnStartedAt = performance.now();
 
@@ -41,7 +41,7 @@ async function readEntries({ client, protocol }, collection, { filter = protocol
     for await (const { url, props } of resources) {
       const etag = textOf(props.getetag);
       const text = props[protocol.data]?.text;
-      if (!etag || url.endsWith('/')) continue;
+      if (!etag || url.endsWith('/') || `${url}/` === collection.url) continue;
       if (known?.get(url)?.etag === etag) entries.set(url, known.get(url));
       else {
         entries.set(url, { id: itemIdOf(collection, url), etag, value: text ? valueOf(text) : undefined });
@@ -55,12 +55,12 @@ async function readEntries({ client, protocol }, collection, { filter = protocol
     return wanted;
   }
 
-  const list = (condition) => take(client.query(collection.url, condition, { etagsOnly: Boolean(known) }));
-  // One odd item can make a server fail a whole filtered query. Unfiltered, it hides nothing.
-  const wanted = await list(filter).catch((error) => {
-    if (filter === protocol.everything || !failedOnFilter(error)) throw error;
-    return list(protocol.everything);
-  });
+  // Servers differ in the queries that they understand, and one odd item can fail a whole one. All can list.
+  const listPlainly = async () => take(await client.propfind(collection.url, '1', ['d:getetag']));
+  const wanted = await take(client.query(collection.url, filter, { etagsOnly: Boolean(known) })).then(
+    (urls) => (entries.size === 0 && !filter ? listPlainly() : urls),
+    (error) => (failedOnQuery(error) ? listPlainly() : Promise.reject(error)),
+  );
   while (wanted.length > 0) await take(client.multiget(collection.url, wanted.splice(0, MULTIGET_SIZE)));
   return entries;
 }

@@ -41,6 +41,15 @@ describe('occurrences', () => {
     assert.deepEqual(startsIn(event(one)), ['2027-03-09T01:00:00Z']);
   });
 
+  it('applies a change "to this and future events" to those that follow', () => {
+    const series = event('DTSTART:20270308T010000Z', 'RRULE:FREQ=DAILY;COUNT=3');
+    const change = event('RECURRENCE-ID;RANGE=THISANDFUTURE:20270309T010000Z', 'DTSTART:20270309T040000Z');
+    assert.deepEqual(
+      startsIn([series, change]),
+      ['08T01', '09T04', '10T04'].map((time) => `2027-03-${time}:00:00Z`),
+    );
+  });
+
   it('spends steps only on the range asked for, however long ago an endless rule began', () => {
     assert.equal(timesIn(event('DTSTART:16010101T090000Z', 'RRULE:FREQ=DAILY')).length, 31);
     assert.equal(

@@ -81,6 +81,13 @@ describe('a CalDAV or CardDAV connector', () => {
     assert.equal((await bodyOf(person.get(MARCH))).items.length, 1);
   });
 
+  it('lists an address book whose server answers the query with nothing', async (test) => {
+    const { relay, person } = await addRelayedPerson(test);
+    await contacts.create(person, { name: 'Lena' });
+    relay.tamper = ({ body }, answer) => body.includes('-query') && (answer.text = '<multistatus xmlns="DAV:"/>');
+    assert.equal((await bodyOf(person.get('/contacts'))).items.length, 1);
+  });
+
   it('gives neither a kept list nor half of one while the server fails', async (test) => {
     const { relay, person } = await addRelayedPerson(test);
     await contacts.create(person, { name: 'Lena' });

@@ -51,6 +51,7 @@ export const calendar = {
     until: 'End repeat',
     never: 'Never',
     onDate: 'On a date',
+    addPeople: 'Add',
     titleRequired: 'Give the event a title.',
     endBeforeStart: 'The end must not be before the start.',
     attendeesInvalid: 'Choose people from the list or type whole email addresses, up to {{most}}.',

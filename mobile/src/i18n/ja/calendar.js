@@ -51,6 +51,7 @@ export const calendar = {
     until: '繰り返しの終了',
     never: 'なし',
     onDate: '日付を指定',
+    addPeople: '追加',
     titleRequired: '件名を入力してください。',
     endBeforeStart: '終了は開始より後にしてください。',
     attendeesInvalid: '候補から選ぶか、メールアドレスを最後まで入力してください（{{most}}人まで）。',

@@ -16,16 +16,17 @@ export function EventBlock({ event, place, narrow }) {
   const words = useEventWords();
   const tint = tints[tintFor(event.title)];
   const isOutline = Boolean(words.standing(event));
-  const lines = Math.max(1, Math.floor((place.height - FRAME) / type.meta.lineHeight));
+  const variant = narrow ? 'tiny' : 'meta';
+  const lines = Math.max(1, Math.floor((place.height - FRAME) / type[variant].lineHeight));
   const hasDetail = !narrow && lines > 1;
   const reach = Math.max(0, size.touch - place.height) / 2;
-  const text = { variant: 'meta', tone: isOutline ? 'text' : 'onFill', maxFontSizeMultiplier: GRID_TEXT_SCALE };
+  const text = { variant, tone: isOutline ? 'text' : 'onFill', maxFontSizeMultiplier: GRID_TEXT_SCALE };
   return (
     <Touchable
       label={words.spoken(event)}
       hitSlop={{ top: reach, bottom: reach }}
       onPress={() => openEvent(event)}
-      style={[styles.place, place]}
+      style={[styles.place, narrow && styles.close, place]}
     >
       <View
         style={[
@@ -50,6 +51,7 @@ export function EventBlock({ event, place, narrow }) {
 
 const useStyles = makeStyles(({ radius }) => ({
   place: { position: 'absolute', padding: 1 },
+  close: { paddingHorizontal: 0 },
   block: {
     flex: 1,
     paddingHorizontal: 7,
@@ -58,7 +60,7 @@ const useStyles = makeStyles(({ radius }) => ({
     borderRadius: radius.small,
     overflow: 'hidden',
   },
-  narrow: { paddingHorizontal: 1, paddingVertical: 1, borderRadius: radius.tail },
+  narrow: { paddingHorizontal: 1, paddingVertical: 1, borderWidth: 1, borderRadius: radius.tail },
   oneLine: { justifyContent: 'center', paddingVertical: 0 },
   off: { textDecorationLine: 'line-through' },
 }));

@@ -56,6 +56,7 @@ function EventForm({ title, event, scope }) {
       {!event.id && <CalendarField control={control} />}
       <RecipientsField
         label={t('calendar.attendees')}
+        placeholder={t('calendar.form.addPeople')}
         value={attendees.field.value}
         onChange={attendees.field.onChange}
         error={attendees.fieldState.error && t('calendar.form.attendeesInvalid', { most: limits.eventAttendees })}

@@ -74,5 +74,5 @@ export function EmailFields({ control }) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: 8 },
   number: { flex: 1 },
-  kind: { marginTop: 6 },
+  kind: { minWidth: 94, marginTop: 6, alignItems: 'flex-start' },
 });

@@ -35,7 +35,7 @@
   font-weight: 700;
 }
 .caller-card .mark {
-  width: 32px;
+  width: 40px;
   background: #fff;
 }
 .caller-card .words {

@@ -16,7 +16,7 @@ const CallerCard = ({ card, onClose }) => (
         <span style={{ color: card.secondaryColor }}>{card.footnote}</span>
       </span>
       <span className="mark">
-        <Mark size={24} />
+        <Mark size={32} />
       </span>
     </button>
   </div>

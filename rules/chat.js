@@ -40,6 +40,12 @@ export const excerptOf = ({ position, senderId, senderName, kind, body, deleted,
   seq,
 });
 
+/**
+ * Folding for search drops spaces, which suits Japanese but would let "sat" match "is at". This keeps the other spaces
+ * as a character that nobody types, one for one.
+ */
+export const markWordBreaks = (body) => body.replace(/\s(?![\u2e80-\uffff])/g, '\x7f');
+
 export const roomTitleSchema = z.object({ title: line(100) });
 
 const memberIds = z.array(id).max(limits.roomMembers, `A room has at most ${limits.roomMembers} members`);

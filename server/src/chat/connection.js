@@ -4,6 +4,7 @@ import { policyEventFor } from '../policy/index.js';
 const MOST_BUFFERED_BYTES = 4 * 1024 * 1024;
 const AS_TEXT = { binary: false };
 const POLICY_VIOLATION = 1008;
+const TRY_AGAIN = 1013;
 
 /** Serialises an event once, however many people get it. */
 export const toFrame = (event) => Buffer.from(JSON.stringify(event));
@@ -14,6 +15,7 @@ export class Connection {
   #socket;
   #watch;
   #answeredPing = true;
+  #hasMissedFrames = false;
 
   constructor(services, actor, ws, socket) {
     this.#ws = ws;
@@ -22,6 +24,8 @@ export class Connection {
       onChange: (next, previous) => {
         const event = policyEventFor(next, previous);
         if (event) this.tell(event);
+        // Only a new connection catches up on what was held back.
+        if (this.#hasMissedFrames && this.#mayChat) ws.close(TRY_AGAIN);
       },
       onEnd: (problem) => {
         this.tell({ type: 'error', code: problem.code });
@@ -40,6 +44,10 @@ export class Connection {
     return this.#watch.allows();
   }
 
+  get #mayChat() {
+    return this.isAdmitted && this.actor.policy.features.chat;
+  }
+
   /** For what holds no work data. */
   tell(event) {
     this.#write([toFrame(event)]);
@@ -47,7 +55,8 @@ export class Connection {
 
   /** For chat content, which stops the moment that access or the feature does. */
   deliver(frames) {
-    if (this.isAdmitted && this.actor.policy.features.chat) this.#write(frames);
+    if (this.#mayChat) this.#write(frames);
+    else this.#hasMissedFrames = true;
   }
 
   checkPulse() {

@@ -4,6 +4,7 @@ import { Problem, validate } from '../platform/problem.js';
 import { perProcess } from '../platform/process.js';
 import { deleteMessage, editMessage, reactToMessage } from './changing.js';
 import { clientEventSchema, clientIdSchema, parseFrame } from './clientEvents.js';
+import { toFrame } from './connection.js';
 import { groupCommitOf } from './groupCommit.js';
 import { draftMessage, storeMessage } from './sending.js';
 import { announceTyping, markRead } from './signals.js';
@@ -69,7 +70,7 @@ export class Receiver {
   /** Batches keep their order, so the next frame need not wait for this commit, unless the database is behind. */
   #send(draft) {
     const settled = storeMessage(this.#services, draft).then(
-      (repeat) => repeat && this.#connection.isAdmitted && this.#connection.tell(repeat),
+      (repeat) => repeat && this.#connection.deliver([toFrame(repeat)]),
       (error) => this.#refuse(error, draft),
     );
     return groupCommitOf(this.#services).isBacklogged() ? settled : null;

@@ -1,4 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
+import { markWordBreaks } from '@inro/rules/chat.js';
 import { SECOND } from '@inro/rules/limits.js';
 import { foldForSearch } from '@inro/rules/search.js';
 import { gramsOfText } from './grams.js';
@@ -8,9 +9,9 @@ const BLOCKS_AT_ONCE = 4;
 const BUSY_PAUSE_MS = 50;
 const IDLE_PAUSE_MS = 5 * SECOND;
 
-// Folding removes spaces, so no term can match across this one.
-export const searchTextOf = (body, file) =>
-  file ? `${foldForSearch(body)} ${foldForSearch(file.name)}` : foldForSearch(body);
+const fold = (text) => foldForSearch(markWordBreaks(text));
+
+export const searchTextOf = (body, file) => (file ? `${fold(body)} ${fold(file.name)}` : fold(body));
 
 /** Indexes a few waiting blocks, and tells whether more may be waiting. */
 export const indexSomeBlocks = ({ db }) =>

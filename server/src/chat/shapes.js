@@ -2,7 +2,7 @@ import { excerptOf } from '@inro/rules/chat.js';
 import { found } from '../platform/problem.js';
 
 /** An id names the room and the place in it, which spares the table an index. */
-const messageIdOf = (roomId, position) => `${roomId}-${position}`;
+export const messageIdOf = (roomId, position) => `${roomId}-${position}`;
 
 export function parseMessageId(messageId) {
   const [, roomId, position] = found(/^(\w+)-([1-9]\d{0,8})$/.exec(messageId));

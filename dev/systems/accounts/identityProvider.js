@@ -37,6 +37,12 @@ function createStorage() {
   });
 }
 
+// All tabs share one browser's cookies, while each plays the phone of another person.
+function forgetSession(req, _res, next) {
+  req.headers.cookie &&= req.headers.cookie.replace(/\b_session[^;]*;?/g, '');
+  next();
+}
+
 /**
  * oidc-provider behind a login page, which grants what a client asks for without a consent step.
  * `authenticate(email, password)` gives the person's claims, `{sub, email, email_verified}`, or nothing to refuse.
@@ -70,7 +76,7 @@ export async function startIdentityProvider({ port, authenticate, features, ttl,
   const server = express()
     .get('/interaction/:uid', (_req, res) => res.send(loginPage(false)))
     .post('/interaction/:uid', express.urlencoded(), logIn)
-    .use(provider.callback())
+    .use(forgetSession, provider.callback())
     .listen(port, '127.0.0.1');
   await once(server, 'listening');
   return { issuer, provider, stop: () => server.close().closeAllConnections() };

@@ -1,5 +1,3 @@
-import { setPhone } from './phones.js';
-
 export const MONDAY_OFFICE_HOURS = {
   timezone: 'Asia/Tokyo',
   usageWindows: [{ weekday: 1, start: '09:00', end: '18:00' }],
@@ -10,8 +8,3 @@ export const monday = (time) => new Date(`2030-01-07T${time}+09:00`);
 
 /** The state of a stand-in phone whose clock shows this instant. */
 export const clockAt = (instant) => ({ clockOffsetMs: instant - Date.now() });
-
-export function moveBothClocks(inro, page, instant) {
-  inro.clock.moveTo(instant);
-  return setPhone(page, clockAt(instant));
-}

@@ -69,7 +69,6 @@ function AdminPolicy({ policy, hours, tenant }) {
 
 export function AdminPolicyScreen() {
   const { user, policy, hours, tenant } = useSession((state) => state);
-  if (!user) return null;
   if (user.role !== 'admin') return <Redirect href="/settings" />;
   return <AdminPolicy policy={policy} hours={hours} tenant={tenant} />;
 }

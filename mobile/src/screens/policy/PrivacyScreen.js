@@ -36,7 +36,6 @@ export function PrivacyScreen() {
   const { t } = useTranslation();
   const { platform } = useDevice();
   const policy = usePolicy();
-  if (!policy) return null;
   return (
     <Screen header={<Header title={t('policy.privacy.title')} />}>
       <ScrollBody tabIndex={0}>

@@ -9,7 +9,7 @@ import { workbook } from '../../documents/workbook.js';
 import { zipArchive } from '../../documents/zip.js';
 import { SAMPLE_PASSWORD } from '../../sample/companies.js';
 
-// Encrypted with SAMPLE_PASSWORD by 7-Zip and LibreOffice, which a developer may not have.
+// Encrypted beforehand with SAMPLE_PASSWORD, because that takes programs which a developer may not have.
 const locked = (name) => readFile(new URL(`locked/${name}`, import.meta.url));
 
 function floorPlan() {

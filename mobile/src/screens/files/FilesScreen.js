@@ -1,28 +1,21 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler } from 'react-native';
 import { Header } from '../../components/Header.js';
 import { Screen } from '../../components/Screen.js';
 import { FolderView } from '../../files/FolderView.js';
 import { openInViewer } from '../../files/openInViewer.js';
 import { useFolder } from '../../files/useFolder.js';
+import { useDevice } from '../../session/context.js';
 
 export function FilesScreen() {
   const { t } = useTranslation();
+  const { onBack } = useDevice();
   const folder = useFolder();
   const { goUp, trail, query } = folder;
   const count = query.data?.pages[0].total;
 
-  useFocusEffect(
-    useCallback(() => {
-      if (!goUp) return undefined;
-      return BackHandler.addEventListener('hardwareBackPress', () => {
-        goUp();
-        return true;
-      }).remove;
-    }, [goUp]),
-  );
+  useFocusEffect(useCallback(() => goUp && onBack(goUp), [goUp, onBack]));
 
   const header = (
     <Header

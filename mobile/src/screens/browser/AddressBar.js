@@ -6,6 +6,7 @@ import { Keyboard, View } from 'react-native';
 import { Banner } from '../../components/Banner.js';
 import { Icon } from '../../components/Icon.js';
 import { Input } from '../../components/Input.js';
+import { Text } from '../../components/Text.js';
 import { usePolicy } from '../../session/context.js';
 import { makeStyles } from '../../theme/index.js';
 

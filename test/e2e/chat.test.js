@@ -60,7 +60,10 @@ describe('chat', needsChromium(), () => {
 
     const png = sharp({ create: { width: 40, height: 30, channels: 3, background: 'teal' } }).png();
     await button(page, 'Attach').click();
-    const [chooser] = await Promise.all([page.waitForEvent('filechooser'), row(page, 'From this phone').click()]);
+    const [chooser] = await Promise.all([
+      page.waitForEvent('filechooser'),
+      row(page, 'Upload from this phone').click(),
+    ]);
     await chooser.setFiles({ name: 'Shelf.png', mimeType: 'image/png', buffer: await png.toBuffer() });
     await button(page, 'Remove Shelf.png').waitFor();
     await write(page, 'The shelf');

@@ -10,12 +10,10 @@ import { IconButton } from '../../components/IconButton.js';
 import { QueryList } from '../../components/QueryList.js';
 import { Screen } from '../../components/Screen.js';
 import { SearchField, useSearch } from '../../components/SearchField.js';
-import { MessageHitRow } from './MessageHitRow.js';
+import { MessageHitRow } from '../../chat/MessageHitRow.js';
 import { RoomMenu } from './RoomMenu.js';
-import { RoomRow } from './RoomRow.js';
-import { useMessageSearch } from './useMessageSearch.js';
-
-const openHit = ({ roomId, position }) => router.push(`/chat/${roomId}?at=${position}`);
+import { RoomRow } from '../../chat/RoomRow.js';
+import { useMessageSearch } from '../../chat/useMessageSearch.js';
 
 /** The rooms with this name, then the messages with these words. */
 function SearchResults({ q }) {
@@ -26,9 +24,7 @@ function SearchResults({ q }) {
       filtered
       query={rooms.data ? messages : rooms}
       items={[...rooms.items, ...messages.items]}
-      renderRow={(item) =>
-        item.roomId ? <MessageHitRow withRoom hit={item} q={q} onOpen={openHit} /> : <RoomRow room={item} />
-      }
+      renderRow={(item) => (item.roomId ? <MessageHitRow withRoom hit={item} q={q} /> : <RoomRow room={item} />)}
     />
   );
 }

@@ -3,8 +3,8 @@ import { QueryList } from '../../components/QueryList.js';
 import { SearchField, useSearch } from '../../components/SearchField.js';
 import { Sheet } from '../../components/Sheet.js';
 import { StateMessage } from '../../components/StateMessage.js';
-import { MessageHitRow } from './MessageHitRow.js';
-import { useMessageSearch } from './useMessageSearch.js';
+import { MessageHitRow } from '../../chat/MessageHitRow.js';
+import { useMessageSearch } from '../../chat/useMessageSearch.js';
 
 export function RoomSearchSheet({ roomId, onJump, onClose }) {
   const { t } = useTranslation();

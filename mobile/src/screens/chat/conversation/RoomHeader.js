@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useChatState } from '../../../chat/useChat.js';
 import { Avatar } from '../../../components/Avatar.js';
 import { Header } from '../../../components/Header.js';
-import { useTypingLine } from '../useTypingLine.js';
+import { useTypingLine } from '../../../chat/useTypingLine.js';
 
 export function RoomHeader({ room, children }) {
   const { t } = useTranslation();

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { useChatState } from '../../chat/useChat.js';
-import { shortName } from '../../chat/wording.js';
+import { useChatState } from './useChat.js';
+import { shortName } from './wording.js';
 
 /** Who is typing in a room, as a phrase, or null. */
 export function useTypingLine(roomId) {

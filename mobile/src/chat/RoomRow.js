@@ -1,15 +1,15 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useRoomUnread } from '../../chat/useChat.js';
-import { previewOf } from '../../chat/wording.js';
-import { Avatar } from '../../components/Avatar.js';
-import { Badge } from '../../components/Badge.js';
-import { Icon } from '../../components/Icon.js';
-import { Row } from '../../components/Row.js';
-import { Text } from '../../components/Text.js';
-import { useFormat } from '../../i18n/useFormat.js';
-import { useUser } from '../../session/context.js';
+import { useRoomUnread } from './useChat.js';
+import { previewOf } from './wording.js';
+import { Avatar } from '../components/Avatar.js';
+import { Badge } from '../components/Badge.js';
+import { Icon } from '../components/Icon.js';
+import { Row } from '../components/Row.js';
+import { Text } from '../components/Text.js';
+import { useFormat } from '../i18n/useFormat.js';
+import { useUser } from '../session/context.js';
 import { useTypingLine } from './useTypingLine.js';
 
 function useSecondLine(room, unread) {

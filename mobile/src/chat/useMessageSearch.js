@@ -1,6 +1,6 @@
-import { searchMessages } from '../../api/chat.js';
-import { useApiList } from '../../api/hooks.js';
-import { useSocketEvent } from '../../chat/useSocketEvent.js';
+import { searchMessages } from '../api/chat.js';
+import { useApiList } from '../api/hooks.js';
+import { useSocketEvent } from './useSocketEvent.js';
 
 /** Results are never kept for later, and are fetched again when one changes, so a deleted message does not linger. */
 export function useMessageSearch({ q, roomId }) {

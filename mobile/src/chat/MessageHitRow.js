@@ -1,14 +1,17 @@
+import { router } from 'expo-router';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { snippetOf } from '../../chat/snippet.js';
-import { shortName } from '../../chat/wording.js';
-import { Avatar } from '../../components/Avatar.js';
-import { Row } from '../../components/Row.js';
-import { Text } from '../../components/Text.js';
-import { useFormat } from '../../i18n/useFormat.js';
+import { snippetOf } from './snippet.js';
+import { shortName } from './wording.js';
+import { Avatar } from '../components/Avatar.js';
+import { Row } from '../components/Row.js';
+import { Text } from '../components/Text.js';
+import { useFormat } from '../i18n/useFormat.js';
 
-export function MessageHitRow({ hit, q, withRoom, onOpen }) {
+const openHit = ({ roomId, position }) => router.push(`/chat/${roomId}?at=${position}`);
+
+export function MessageHitRow({ hit, q, withRoom, onOpen = openHit }) {
   const { t } = useTranslation();
   const format = useFormat();
   const [before, match, after] = useMemo(() => snippetOf(hit.body, q), [hit.body, q]);

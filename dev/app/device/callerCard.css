@@ -42,6 +42,7 @@
   display: grid;
   flex: 1;
   overflow-wrap: anywhere;
+  white-space: pre-line;
 }
 .caller-card strong {
   font-size: 18px;

@@ -31,12 +31,6 @@ function usePause() {
   return { until: until > now + MINUTE ? until : null, change };
 }
 
-const Notice = ({ children }) => (
-  <Text variant="caption" tone="warning" bold>
-    {children}
-  </Text>
-);
-
 /** The switch, which only the policy moves, and the pause that the person may take from it. */
 export function BlockingRows({ lacksPermission }) {
   const { t } = useTranslation();
@@ -46,7 +40,12 @@ export function BlockingRows({ lacksPermission }) {
   const { until, change } = usePause();
   const [isChoosing, setChoosing] = useState(false);
   const pauseRow = until
-    ? { icon: 'play', title: t('calls.resume'), onPress: () => change.mutate(0) }
+    ? {
+        icon: 'play',
+        title: t('calls.resume'),
+        subtitle: t('calls.pausedUntil', { when: format.dateTime(until) }),
+        onPress: () => change.mutate(0),
+      }
     : {
         icon: 'pause',
         title: t('calls.pause'),
@@ -64,8 +63,11 @@ export function BlockingRows({ lacksPermission }) {
         subtitle={t(isOn ? 'calls.blockingOn' : 'calls.blockingOff')}
         trailing={<Switch disabled value={isOn} aria-label={t('calls.blocking')} />}
       >
-        {isOn && lacksPermission && <Notice>{t('calls.permissionNeeded')}</Notice>}
-        {isOn && until && <Notice>{t('calls.pausedUntil', { when: format.dateTime(until) })}</Notice>}
+        {isOn && lacksPermission && (
+          <Text variant="caption" tone="warning" bold>
+            {t('calls.permissionNeeded')}
+          </Text>
+        )}
       </Row>
       {isOn && <Row tint="orange" disabled={!online || change.isPending} {...pauseRow} />}
       {isChoosing && (

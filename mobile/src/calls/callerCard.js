@@ -14,7 +14,7 @@ export function callerCard({ session, device }, { name, company, unit, sharedBy 
   return {
     initials: initialsOf(title),
     title,
-    subtitle: rest.join(' · '),
+    subtitle: rest.join('\n'),
     footnote: [shownNumber, sharedBy && t('calls.sharedBy', { people: sharedBy })].filter(Boolean).join(' · '),
     closeLabel: t('calls.closeCard'),
     cardColor: colors.card,

@@ -16,13 +16,13 @@ export const calls = {
   },
 
   blocking: 'Block unknown callers',
-  blockingOn: 'Switched on by your company',
-  blockingOff: 'Switched off by your company',
+  blockingOn: 'On, by company policy',
+  blockingOff: 'Off, by company policy',
   pause: 'Pause blocking',
   pauseWhy: 'When you expect a call back',
   pauseHint: 'Every call rings until the time is up. Your administrator can see that you paused.',
   pauseMinutes: 'For {{minutes}} minutes',
   pauseHours: 'For {{hours}} hours',
-  pausedUntil: 'Paused. Resumes: {{when}}',
+  pausedUntil: 'Paused until: {{when}}',
   resume: 'Resume blocking now',
 };

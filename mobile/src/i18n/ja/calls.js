@@ -10,9 +10,9 @@ export const calls = {
   allowName: '{{name}}を許可',
   cannotAsk: 'この端末では許可できません。着信機能にはAndroid 10以降が必要です。',
   permissions: {
-    screening: { name: '発信者の識別', why: '着信をInroに知らせます' },
-    overlay: { name: '重ねて表示', why: '発信者を画面に表示します' },
-    callLog: { name: '電話と通話履歴', why: '非通知の着信を拒否します' },
+    screening: { name: '発信者の識別', why: '着信をInroに通知' },
+    overlay: { name: '重ねて表示', why: '発信者を画面に表示' },
+    callLog: { name: '電話と通話履歴', why: '非通知の着信を拒否' },
   },
 
   blocking: '未登録の番号を拒否',

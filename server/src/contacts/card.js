@@ -9,6 +9,9 @@ export const writesFamilyFirst = (name) => /[\p{sc=Han}\p{sc=Hira}\p{sc=Kana}\p{
 
 const joined = (parts, separator = ' ') => parts.filter(Boolean).join(separator);
 
+const nameFromParts = ([family = '', given = '', middle]) =>
+  joined(writesFamilyFirst(family + given) ? [family, given] : [given, middle, family]);
+
 export function numberOf(line) {
   const types = line.parameters.toUpperCase();
   return {
@@ -40,26 +43,31 @@ function addressOf(line) {
     : joined([box, building, street, joined([city, region, code]), country], '\n');
 }
 
-/** What a card says. `name` is empty for a card that has none. */
-export function readCard(lines) {
-  const text = (name) => textOf(lineNamed(lines, name));
-  const all = (name, read) => linesNamed(lines, name).filter(textOf).map(read);
-  const [family = '', given = '', middle] = partsOf(lineNamed(lines, 'N'));
+/** What lists and search need of a card. `name` is empty for a card that has none. */
+export function readSummary(lines) {
+  const textsOf = (name) => linesNamed(lines, name).map(textOf).filter(Boolean);
   const [company = '', ...departments] = partsOf(lineNamed(lines, 'ORG'));
   return {
-    name: text('FN') || joined(writesFamilyFirst(family + given) ? [family, given] : [given, middle, family]),
-    familyName: family,
-    givenName: given,
+    name: textOf(lineNamed(lines, 'FN')) || nameFromParts(partsOf(lineNamed(lines, 'N'))),
     reading: readingOf(lines),
     company,
     department: joined(departments),
-    title: text('TITLE'),
-    phones: all('TEL', textOf),
-    numbers: all('TEL', numberOf),
-    emails: all('EMAIL', textOf),
-    addresses: all('ADR', addressOf).filter(Boolean),
-    notes: text('NOTE'),
+    title: textOf(lineNamed(lines, 'TITLE')),
+    phones: textsOf('TEL'),
+    emails: textsOf('EMAIL'),
     hasCardImage: Boolean(pictureIn(lines, CARD_PICTURE)),
+  };
+}
+
+export function readCard(lines) {
+  const [familyName = '', givenName = ''] = partsOf(lineNamed(lines, 'N'));
+  return {
+    ...readSummary(lines),
+    familyName,
+    givenName,
+    numbers: linesNamed(lines, 'TEL').filter(textOf).map(numberOf),
+    addresses: linesNamed(lines, 'ADR').map(addressOf).filter(Boolean),
+    notes: textOf(lineNamed(lines, 'NOTE')),
     hasPhoto: Boolean(pictureIn(lines, 'PHOTO')),
   };
 }

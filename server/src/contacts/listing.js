@@ -3,7 +3,7 @@ import { foldForSearch, searchTerms } from '@inro/rules/search.js';
 import { z } from 'zod';
 import { cardDav, readItems, splitId } from '../dav/index.js';
 import { decodeCursor, PAGE_FETCH, toPage } from '../platform/paging.js';
-import { readCard } from './card.js';
+import { readSummary } from './card.js';
 import { parseLines } from './lines.js';
 import { pictureRef } from './pictures.js';
 
@@ -33,8 +33,8 @@ export const toContact = (id, card) => ({
 });
 
 function summarise(text) {
-  const { name, reading, company, department, title, phones, emails, hasCardImage } = readCard(parseLines(text));
-  const summary = { name, reading, company, title, phones, emails, hasCardImage };
+  const summary = readSummary(parseLines(text));
+  const { name, reading, company, department, title, phones, emails } = summary;
   summary.sortKey = foldForSearch(reading || shownName(summary)).slice(0, SORT_KEY_LENGTH);
   summary.words = foldForSearch([name, reading, company, department, title, ...emails].join('|'));
   summary.digits = phones.map(digitsOf).join('|');

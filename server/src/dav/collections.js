@@ -60,22 +60,21 @@ function toCollection({ connectorId }, { url, props }) {
     url: url.replace(/\/?$/, '/'),
     name: textOf(props.displayname) ?? '',
     writable: privileges.length === 0 || WRITE_PRIVILEGES.some(grants),
-    changeTag: textOf(props.getctag),
   };
 }
 
-/**
- * The person's calendars or address books as they are now, each with the `addresses` by which the server knows
- * the person. Some servers read every item to make a `changeTag`, so it comes only `withChangeTags`.
- */
-export async function listCollections(link, { withChangeTags } = {}) {
+export const knownCollections = (link) => homesOf(link.services).get(link.key)?.collections ?? [];
+
+/** The person's calendars or address books as they are now, with the `addresses` that the server knows them by. */
+export async function listCollections(link) {
   const homes = homesOf(link.services);
-  const props = withChangeTags ? [...COLLECTION_PROPS, 's:getctag'] : COLLECTION_PROPS;
   try {
     const home = homes.get(link.key) ?? (await discover(link));
     homes.set(link.key, home, { noUpdateTTL: true });
     const addresses = [...home.aliases, ...link.knownAs].filter(Boolean).map((address) => address.toLowerCase());
-    const resources = await Promise.all(home.urls.map((url) => link.client.propfind(url, home.depth, props)));
+    const resources = await Promise.all(
+      home.urls.map((url) => link.client.propfind(url, home.depth, COLLECTION_PROPS)),
+    );
     home.collections = resources
       .flat()
       .filter((resource) => holdsItems(link.protocol, resource))
@@ -89,6 +88,6 @@ export async function listCollections(link, { withChangeTags } = {}) {
 
 /** One collection, to work on an item in it. The connector checks the right to that item, so a known one will do. */
 export async function findCollection(link, collectionId) {
-  const findIn = (collections) => collections?.find(({ id }) => id === collectionId);
-  return findIn(homesOf(link.services).get(link.key)?.collections) ?? findIn(await listCollections(link));
+  const findIn = (collections) => collections.find(({ id }) => id === collectionId);
+  return findIn(knownCollections(link)) ?? findIn(await listCollections(link));
 }

@@ -3,29 +3,14 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { listContacts } from '../../api/contacts.js';
 import { useApiList } from '../../api/hooks.js';
-import { Avatar } from '../../components/Avatar.js';
 import { Banner } from '../../components/Banner.js';
 import { Header } from '../../components/Header.js';
-import { Icon } from '../../components/Icon.js';
 import { IconButton } from '../../components/IconButton.js';
 import { QueryList } from '../../components/QueryList.js';
-import { Row } from '../../components/Row.js';
 import { Screen } from '../../components/Screen.js';
 import { SearchField, useSearch } from '../../components/SearchField.js';
+import { ContactRow } from '../../contacts/ContactRow.js';
 import { useOnline } from '../../session/context.js';
-
-function ContactRow({ contact: { id, name, company, title, cardImageRef } }) {
-  const { t } = useTranslation();
-  return (
-    <Row
-      leading={<Avatar name={name} />}
-      title={name || t('contacts.unnamed')}
-      subtitle={[company !== name && company, title].filter(Boolean).join(' · ')}
-      trailing={cardImageRef && <Icon name="card-account-details-outline" size={20} tone="secondary" />}
-      onPress={() => router.push(`/contacts/${id}`)}
-    />
-  );
-}
 
 export function ContactsScreen() {
   const { t } = useTranslation();

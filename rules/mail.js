@@ -37,6 +37,7 @@ const compositionSchema = z.object({
   clientId: clientId.optional(),
   draftId: id.optional(),
   answeredId: id.optional(),
+  forwardedId: id.optional(),
 });
 
 export const recipientsOf = ({ to, cc, bcc }) => [...new Set([...to, ...cc, ...bcc])];
@@ -50,6 +51,8 @@ export const outgoingMailSchema = compositionSchema
     path: ['to'],
     error: `A mail has at most ${limits.mailRecipients} recipients`,
   });
+
+export const quoted = (words) => words.replace(/^/gm, '> ');
 
 export const lacksMandatoryLabel = (policy, mail) => policy.mailLabelMandatory && !mail.sensitivityLabelId;
 

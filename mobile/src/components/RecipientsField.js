@@ -1,6 +1,7 @@
 import { addressesIn, isEmail } from '@inro/rules/recipients.js';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { fetchSuggestions } from '../api/directory.js';
 import { useApiQuery } from '../api/hooks.js';
 import { makeStyles, useTheme } from '../theme/index.js';
@@ -63,6 +64,7 @@ function Suggestions({ q, chosen, onChoose }) {
  */
 export function RecipientsField({ label, value, onChange, error, kindOf, bare, trailing, ...inputProps }) {
   const styles = useStyles();
+  const input = useRef(null);
   const { q, field } = useSearch();
   const chips = value.slice(0, Math.max(0, value.length - addressesIn(field.value).length));
 
@@ -82,11 +84,11 @@ export function RecipientsField({ label, value, onChange, error, kindOf, bare, t
   return (
     <View style={bare ? styles.bare : styles.framed}>
       <View style={styles.line}>
-        <View aria-hidden style={styles.label}>
+        <Pressable aria-hidden tabIndex={-1} onPress={() => input.current.focus()} style={styles.label}>
           <Text variant="caption" tone="secondary">
             {label}
           </Text>
-        </View>
+        </Pressable>
         <View style={styles.entries}>
           {chips.map((address, position) => (
             <AddressChip
@@ -97,6 +99,7 @@ export function RecipientsField({ label, value, onChange, error, kindOf, bare, t
             />
           ))}
           <Input
+            ref={input}
             aria-label={label}
             inputMode="email"
             autoCapitalize="none"
@@ -127,17 +130,16 @@ const useStyles = makeStyles(({ colors, radius, size }) => ({
   line: {
     flexDirection: 'row',
     alignItems: 'flex-start',
-    gap: 8,
-    paddingLeft: 14,
     paddingRight: 4,
     paddingVertical: 3,
   },
-  label: { minWidth: 28, minHeight: size.touch, justifyContent: 'center' },
+  label: { minWidth: 50, paddingLeft: 14, paddingRight: 8, minHeight: size.touch, justifyContent: 'center' },
   entries: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
-  input: { flexGrow: 1, flexBasis: size.touch, width: size.touch, minHeight: size.touch },
+  // Until something is typed, it takes only what the chips leave, so that no line stands empty.
+  input: { flexGrow: 1, flexBasis: 20, width: 20, minHeight: size.touch },
   typing: { flexBasis: '60%' },
   error: { paddingHorizontal: 14, paddingBottom: 8 },
-  chipTarget: { maxWidth: '100%', minHeight: size.touch, justifyContent: 'center' },
+  chipTarget: { maxWidth: '92%', minHeight: size.touch, justifyContent: 'center' },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,4 +1,4 @@
-import { MOST_REFERENCES } from '@inro/rules/mail.js';
+import { MOST_REFERENCES, quoted } from '@inro/rules/mail.js';
 import { addressesIn } from '@inro/rules/recipients.js';
 
 const lowerCased = (addresses) => [...new Set(addresses.map((address) => address.toLowerCase()))];
@@ -26,13 +26,12 @@ function replyRecipients(original, ownAddresses, toAll) {
 }
 
 function reply({ mode, original, ownAddresses, words, signed }) {
-  const quoted = original.bodyText.replace(/^/gm, '> ');
   return {
     ...continuing(original),
     ...replyRecipients(original, ownAddresses, mode === 'replyAll'),
     subject: prefixed('Re', /^re:/i, original.subject),
-    body: `${signed}\n\n${words.wrote(senderOf(original))}\n${quoted}`,
-    answeredId: original.isAttached ? undefined : original.id,
+    body: `${signed}\n\n${words.wrote(senderOf(original))}\n${quoted(original.bodyText)}`,
+    answeredId: original.id,
   };
 }
 
@@ -41,6 +40,7 @@ const forward = ({ original, words, signed }) => ({
   subject: prefixed('Fwd', /^fwd?:/i, original.subject),
   body: `${signed}\n\n${words.forwarded(senderOf(original))}\n\n${original.bodyText}`,
   attachments: original.attachments,
+  forwardedId: original.id,
 });
 
 const draft = ({ original: { id, to, cc, bcc, subject, bodyText, attachments, sensitivityLabelId, references } }) => ({

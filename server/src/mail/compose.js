@@ -4,6 +4,7 @@ import { connectorOf, withAccount } from '../connectors/index.js';
 import { readEnclosures } from './enclosures.js';
 import { messageIdOf } from './identity.js';
 import { LABEL_HEADER, labelHeaderOf } from './labels.js';
+import { withFormattedOriginal } from './quoting.js';
 
 /** The mailbox's own address where its user name is one, else the person's address in Inro. */
 export const senderAddressOf = (services, actor) =>
@@ -16,6 +17,7 @@ export async function composeMail(services, actor, mail, { label, isDraft }) {
   const from = await senderAddressOf(services, actor);
   const date = new Date(services.clock.now());
   const messageId = messageIdOf(actor, mail.clientId);
+  const { html, inlineIds } = isDraft ? {} : await withFormattedOriginal(services, actor, mail);
   const composer = new MailComposer({
     from: { name: actor.user.displayName, address: from },
     to: mail.to,
@@ -23,7 +25,8 @@ export async function composeMail(services, actor, mail, { label, isDraft }) {
     subject: mail.subject,
     // Without any text, a lone attachment would become the body.
     text: mail.body.replace(/\r\n?/g, '\n') || '\n',
-    attachments: await readEnclosures(services, actor, { fileIds: mail.attachmentIds, messageId, isDraft }),
+    html,
+    attachments: await readEnclosures(services, actor, { fileIds: mail.attachmentIds, inlineIds, messageId, isDraft }),
     date,
     messageId,
     inReplyTo: mail.references.at(-1),

@@ -10,13 +10,13 @@ import { filesOf, treeOf } from './parts.js';
 
 // A draft notes which file each attachment came from, so that it can stand in for one that has gone: an expired
 // upload, a part of a mail since moved, or a part of the draft that it replaced.
-const contentIdOf = (fileId) => `<${hashSecret(fileId).toString('hex', 0, 16)}@inro>`;
+export const contentIdOf = (fileId) => `${hashSecret(fileId).toString('hex', 0, 16)}@inro`;
 
 const findInDraft = (services, actor, messageId, fileId) =>
   withImap(services, actor, async (client) => {
     const uid = (await findDrafts(client, { messageId })).at(-1);
     const draft = uid && (await client.fetchOne(uid, { bodyStructure: true }, BY_UID));
-    const file = draft && filesOf(treeOf(draft.bodyStructure)).find(({ id }) => id === contentIdOf(fileId));
+    const file = draft && filesOf(treeOf(draft.bodyStructure)).find(({ id }) => id === `<${contentIdOf(fileId)}>`);
     if (!file) throw new Problem('not_found', { reason: 'attachmentGone', message: 'An attachment was not found.' });
     return attachmentIdOf({ folder: client.mailbox.path, uidValidity: client.mailbox.uidValidity, uid }, file);
   });
@@ -28,7 +28,7 @@ const openEnclosure = (services, actor, messageId, fileId) =>
   });
 
 /** The files to attach, as nodemailer takes them. Their stated sizes are checked before any is read. */
-export async function readEnclosures(services, actor, { fileIds, messageId, isDraft }) {
+export async function readEnclosures(services, actor, { fileIds, inlineIds = [], messageId, isDraft }) {
   let total = 0;
   function count(bytes) {
     total += bytes;
@@ -44,14 +44,9 @@ export async function readEnclosures(services, actor, { fileIds, messageId, isDr
   for (const { fileId, item, read } of files) {
     const content = await read();
     count(content.length - item.size);
-    const headers = isDraft ? { 'Content-ID': contentIdOf(fileId) } : {};
-    enclosures.push({
-      filename: item.name,
-      contentType: item.mime,
-      contentDisposition: 'attachment',
-      headers,
-      content,
-    });
+    const placing = inlineIds.includes(fileId) ? { cid: contentIdOf(fileId) } : { contentDisposition: 'attachment' };
+    const headers = isDraft ? { 'Content-ID': `<${contentIdOf(fileId)}>` } : {};
+    enclosures.push({ filename: item.name, contentType: item.mime, headers, content, ...placing });
   }
   return enclosures;
 }

@@ -13,7 +13,12 @@ const converter = (linkOptions) =>
     ],
   });
 
+const withLinks = converter({ hideLinkHrefIfSameAsText: true, linkBrackets: ['<', '>'] });
+
 /** HTML as text to quote, with the addresses of its links. */
-export const plainTextOf = converter({ hideLinkHrefIfSameAsText: true, linkBrackets: ['<', '>'] });
+export const plainTextOf = (html) =>
+  withLinks(html)
+    .replace(/\n\s*\n/g, '\n\n')
+    .trim();
 
 export const wordsOf = converter({ ignoreHref: true });

@@ -14,7 +14,7 @@ import { transmit } from './smtp.js';
 export async function sendMail(services, actor, { clientId = randomUUID(), ...fields }) {
   const mail = { clientId, ...fields };
   const label = labelToSend(actor.policy, connectorOf(actor, 'mail'), mail);
-  [mail.draftId, mail.answeredId].filter(Boolean).forEach(wholeMailAt);
+  if (mail.draftId) wholeMailAt(mail.draftId);
   const sent = await sendOnce(services, actor, mail, async () => {
     const composed = await composeMail(services, actor, mail, { label });
     await withSmtp(services, actor, (call) => transmit(call, { ...composed, recipients: recipientsOf(mail) }));

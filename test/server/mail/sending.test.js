@@ -82,6 +82,22 @@ describe('sending mail', () => {
     assert.ok((await emi.openNewest()).answered);
   });
 
+  it('keeps the formatting of a mail that is quoted whole, and sends nothing that the writer took out', async () => {
+    const emi = await company.addMailUser();
+    const chart = { cid: 'chart', filename: 'chart.png', content: 'png' };
+    await emi.receive({ html: '<p>Up by <b>28%</b></p><img src="cid:chart"><p>Margin: 4%</p>', attachments: [chart] });
+    const { id: forwardedId, bodyText, attachments } = await emi.openNewest();
+    const body = `<FYI>\n${bodyText}`;
+    await send(emi, { forwardedId, body, attachmentIds: [attachments[0].id] });
+    await send(emi, { forwardedId, body });
+    await send(emi, { forwardedId, body: body.replace('Margin: 4%', '') });
+
+    const [whole, withoutChart, edited] = await emi.delivered();
+    assert.match(whole.html, /&lt;FYI&gt;.*<b>28%<\/b>.*<img src="data:image\/png;base64,cG5n"/s);
+    assert.deepEqual([withoutChart.html.includes('<img'), withoutChart.attachments], [false, []]);
+    assert.ok(!edited.html && !edited.raw.includes('Margin'));
+  });
+
   it("attaches files byte for byte, but not another person's, and not past the limit", async () => {
     const [emi, ren] = [await company.addMailUser(), await company.addMailUser()];
     const bytes = Buffer.from([0x93, 0xfa, 0x0a, 0x00, 0x0d, 0xff]);

@@ -8,7 +8,9 @@ const EXTENSIONS = {
   slides: 'ppt pptx pptm pps ppsx ppsm pot potx odp otp',
   pdf: 'pdf',
   text: 'txt text log md json xml yaml yml ini ics vcf eml',
-  image: 'jpg jpeg png gif webp avif tif tiff svg',
+  image: 'jpg jpeg png gif webp avif svg',
+  // Apart from images, because a fax has pages that redrawing it as one picture would lose.
+  scan: 'tif tiff',
   archive: 'zip 7z',
 };
 

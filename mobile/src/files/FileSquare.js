@@ -9,6 +9,7 @@ const LOOKS = {
   pdf: { icon: 'file-pdf-box', tint: 'rose' },
   text: { icon: 'text-long', tint: 'steel' },
   image: { icon: 'image-outline', tint: 'violet' },
+  scan: { icon: 'scanner', tint: 'violet' },
   archive: { icon: 'folder-zip-outline', tint: 'steel' },
   other: { icon: 'file-outline', tint: 'steel' },
 };

@@ -6,7 +6,7 @@ import { openToView, readBlob } from '../files/index.js';
 import { found } from '../platform/problem.js';
 import { perProcess } from '../platform/process.js';
 import { takeSandbox } from '../sandbox/index.js';
-import { findJob, sealed, toRenderJob } from './jobs.js';
+import { findJob, sealed } from './jobs.js';
 import { passwordOf } from './passwords.js';
 import { selectFirstPage } from './sql.js';
 
@@ -21,7 +21,10 @@ function openDocument(services, { job, item }) {
   let loading;
   async function load() {
     const bytes = await readBlob(services, job.blobId);
-    await sandbox.ask('identify', { ...(fileKindOf(item) === 'image' ? item : { name: 'pages.pdf' }), bytes });
+    await sandbox.ask('identify', {
+      ...(['image', 'scan'].includes(fileKindOf(item)) ? item : { name: 'pages.pdf' }),
+      bytes,
+    });
     await sandbox.ask('openPages', { password: passwordOf(services, job) });
   }
   async function draw(drawing) {
@@ -48,13 +51,13 @@ const documentsOf = perProcess(
 
 export async function pageImage(services, actor, { id, page, width }) {
   const job = await findJob(services, actor, id);
-  found(Number.isInteger(page) && page >= 1 && page <= toRenderJob(job).pagesReady);
   // Access can end while a document is open, as when its chat message is deleted.
   const { item } = await openToView(services, actor, job.fileId);
   if (page === 1 && width === pageWidths[0]) {
     const row = await selectFirstPage(services.db, job.id);
     return services.sealer.open(sealed.firstPage.purpose, found(row?.sealed));
   }
+  found(Number.isInteger(page) && page >= 1 && page <= job.pageCount);
   const documents = documentsOf(services);
   try {
     return await documents.memo(job.id, { context: { job, item } }).draw(drawingFor(actor, page, width));

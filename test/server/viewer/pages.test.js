@@ -68,6 +68,13 @@ test('Japanese text shows although its font is not embedded', async () => {
   assert.ok((await lookAtPage(emi, japanese)).dark > 3000);
 });
 
+test('a fax keeps all its pages', async () => {
+  const pages = sharp({ create: { width: 40, height: 150, pageHeight: 50, channels: 3, background: 'black' } });
+  const fax = await uploadAndRender(emi, 'fax.tif', pages.toColourspace('b-w').tiff().toBuffer());
+  const { width, height, dark } = await lookAtPage(emi, fax, 3);
+  assert.deepEqual([fax.pageCount, dark], [3, width * height]);
+});
+
 test('a file that cannot be shown says why', async () => {
   const cases = [
     ['cut.pdf', '%PDF-1.7\n1 0 obj', 'damaged'],

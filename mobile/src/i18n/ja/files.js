@@ -25,6 +25,7 @@ export const files = {
     pdf: 'PDF',
     text: 'テキスト',
     image: '画像',
+    scan: 'スキャン',
     archive: '圧縮ファイル',
     other: 'ファイル',
   },

@@ -23,7 +23,7 @@ export function Pages({ job, onExpired }) {
   function content() {
     const reason = picture.isPaused ? 'unreachable' : picture.error?.code;
     if (picture.data && stage) {
-      const paper = { jobId: job.id, page, source: picture.data, stage, zoom };
+      const paper = { job, page, source: picture.data, stage, zoom };
       return <Paper key={page} {...paper} onZoom={setZoom} onTurn={(step) => goTo(page + step)} />;
     }
     if (!reason || picture.isFetching) return <ActivityIndicator aria-label={t('common.loading')} />;

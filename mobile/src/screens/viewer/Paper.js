@@ -11,7 +11,7 @@ import { makeStyles, useTheme } from '../../theme/index.js';
 import { usePageGestures } from './usePageGestures.js';
 
 /** One page, fitted to the stage. Once zoomed, a larger drawing of it is laid over the first. */
-export function Paper({ jobId, page, source, stage, zoom, onZoom, onTurn }) {
+export function Paper({ job, page, source, stage, zoom, onZoom, onTurn }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const margin = 2 * useTheme().space.gutter;
@@ -22,8 +22,8 @@ export function Paper({ jobId, page, source, stage, zoom, onZoom, onTurn }) {
 
   const neededWidth = PixelRatio.getPixelSizeForLayoutSize(width * zoom);
   const sharpWidth = pageWidths.slice(1).find((candidate) => candidate >= neededWidth) ?? pageWidths.at(-1);
-  const sharp = usePicture(pagePathOf(jobId, page, sharpWidth), {
-    enabled: zoom > 1,
+  const sharp = usePicture(pagePathOf(job.id, page, sharpWidth), {
+    enabled: zoom > 1 && job.status === 'ready',
     placeholderData: keepPreviousData,
   });
   // A phone would otherwise decode the image at its unzoomed size.

@@ -6,6 +6,7 @@ import { motion } from '../../theme/tokens.js';
 
 export const STEP_ZOOM = 2.5;
 const MAX_ZOOM = 8;
+const PAGE_MARGIN = 0.07;
 const TURN_DISTANCE = 70;
 const FLING_SECONDS = 0.1;
 const EASE = { duration: motion.expand, easing: Easing.out(Easing.quad) };
@@ -42,7 +43,9 @@ export function usePageGestures({ stage, size, zoom, onZoom, onTurn }) {
   };
 
   // The zoom button has no fingers to zoom about, so it starts where reading does.
-  const followButton = useEffectEvent(() => zoom !== restingScale.get() && settleAt(zoom, 0, 0));
+  const followButton = useEffectEvent(
+    () => zoom !== restingScale.get() && settleAt(zoom, stage.width * PAGE_MARGIN, 0),
+  );
   useEffect(() => void followButton(), [zoom]);
 
   const pinch = Gesture.Pinch()

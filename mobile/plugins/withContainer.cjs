@@ -1,4 +1,4 @@
-const { AndroidConfig, withAndroidManifest, withPlugins } = require('expo/config-plugins');
+const { AndroidConfig, withAndroidManifest, withAppDelegate, withPlugins } = require('expo/config-plugins');
 
 const { withBlockedPermissions, withPermissions } = AndroidConfig.Permissions;
 
@@ -19,5 +19,28 @@ const withoutCleartext = (config) =>
     return project;
   });
 
+const APP_DELEGATE = /class AppDelegate\b.*\{\n/;
+
+// The app delegate is the last responder that builds a text menu. `.lookup` holds Translate and Search Web too.
+const TRIM_TEXT_MENUS = `  public override func buildMenu(with builder: UIMenuBuilder) {
+    super.buildMenu(with: builder)
+    for menu: UIMenu.Identifier in [.share, .lookup, .learn] { builder.remove(menu: menu) }
+  }
+
+`;
+
+const withoutSharingOnIos = (config) =>
+  withAppDelegate(config, (project) => {
+    const source = project.modResults.contents.replace(TRIM_TEXT_MENUS, '');
+    if (!APP_DELEGATE.test(source)) throw new Error('Found no AppDelegate class to take Share off text menus in.');
+    project.modResults.contents = source.replace(APP_DELEGATE, (opening) => opening + TRIM_TEXT_MENUS);
+    return project;
+  });
+
 module.exports = (config) =>
-  withPlugins(config, [[withPermissions, NEEDED], [withBlockedPermissions, UNNEEDED], withoutCleartext]);
+  withPlugins(config, [
+    [withPermissions, NEEDED],
+    [withBlockedPermissions, UNNEEDED],
+    withoutCleartext,
+    withoutSharingOnIos,
+  ]);

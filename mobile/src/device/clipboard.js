@@ -1,6 +1,6 @@
 import { addClipboardListener, getStringAsync, setStringAsync } from 'expo-clipboard';
 
-/** Without our Android module, the clipboard can only be overwritten and menus stay as the system makes them. */
+/** On iOS there is no module of ours: the clipboard is overwritten, and a config plugin trims the menus. */
 export const createClipboard = (nativeContainer) => ({
   write: (text) => (nativeContainer ? nativeContainer.copySensitive(text) : setStringAsync(text)),
   clear: () => (nativeContainer ? nativeContainer.clearClipboard() : setStringAsync('')),

@@ -29,6 +29,16 @@ describe('a change and other server processes', () => {
     assert.deepEqual(stranger.events, [{ type: 'ready' }, { type: 'error', code: 'contract_inactive' }]);
   });
 
+  it('carries the changed fields, unless the hours are among them', async () => {
+    const company = await inro.addCompany();
+    const socket = await openSocket(second, await company.addPerson());
+    await company.setPolicy({ copyPasteAllowed: true });
+    const changed = { version: 2, copyPasteAllowed: true };
+    assert.deepEqual(await socket.next('policy'), { type: 'policy', version: 2, since: 1, changed });
+    await company.setPolicy({ timezone: 'Asia/Tokyo' });
+    assert.deepEqual(await socket.next('policy'), { type: 'policy', version: 3 });
+  });
+
   it('admits with one query, and is never stale even in a process that hears nothing', async () => {
     const company = await inro.addCompany();
     const { token } = await company.addPerson();

@@ -5,6 +5,7 @@ import { setContractActive } from '../../../server/src/tenants/index.js';
 import { createHandset } from '../../helpers/appSession.js';
 import { eventually } from '../../helpers/eventually.js';
 import { startInro } from '../../helpers/inro.js';
+import { openSocket } from '../../helpers/socket.js';
 
 const CHECK_IN = 'POST /policy/check-in';
 const REFRESH = 'POST /auth/refresh';
@@ -48,6 +49,23 @@ describe("the app's session on a slow and lossy network", () => {
     const opened = await openApp(test, { policy: { copyPasteAllowed: true } });
     await withLateCheck(opened, () => opened.company.setPolicy({ copyPasteAllowed: false }).then(opened.app.recheck));
     assert.equal(opened.app.state().policy.copyPasteAllowed, false);
+  });
+
+  it('applies a pushed change over an answer on its way, and fetches one that it cannot apply', async (test) => {
+    const opened = await openApp(test);
+    const { app, company, network } = opened;
+    const socket = await openSocket(inro, opened.person);
+    const push = (patch) => company.setPolicy(patch).then(() => socket.next('policy'));
+    await withLateCheck(opened, async () => {
+      const requests = network.requests.length;
+      await app.onPolicyEvent(await push({ copyPasteAllowed: true }));
+      assert.equal(network.requests.length, requests);
+    });
+    assert.equal(app.state().policy.copyPasteAllowed, true);
+
+    await push({ mailLabelMandatory: true });
+    await app.onPolicyEvent(await push({ blockUnknownCalls: true }));
+    assert.deepEqual([app.state().policy.version, app.state().policy.mailLabelMandatory], [4, true]);
   });
 
   it('is not reopened by an answer from before the contract was suspended', async (test) => {

@@ -39,7 +39,7 @@ export function HeldLayout({ icon, failed, title, hint, emphasis, action = <Retr
   const signedIn = useSession((state) => Boolean(state.token));
   const paddingBottom = useBottomClearance();
   return (
-    <Screen>
+    <Screen header={<View style={styles.aboveBanners} />}>
       <ScrollView tabIndex={0} contentContainerStyle={styles.body}>
         <View style={[styles.emblem, failed && styles.failed]}>
           <Icon name={icon} size={48} tone={failed ? 'error' : 'accent'} />
@@ -74,6 +74,7 @@ export function HeldLayout({ icon, failed, title, hint, emphasis, action = <Retr
 }
 
 const useStyles = makeStyles(({ colors, radius, space }) => ({
+  aboveBanners: { height: space.gutter },
   body: { flexGrow: 1, justifyContent: 'center', gap: space.sheet, padding: space.gutter },
   emblem: { alignSelf: 'center', padding: 22, borderRadius: radius.tabBar, backgroundColor: colors.selected },
   failed: { backgroundColor: colors.errorTint },

@@ -7,6 +7,12 @@ import { createZoneFinder, namedZone, UTC } from './zones.js';
 // Lets a date go without VALUE=DATE, as many programs write it.
 ICAL.design.strict = false;
 
+const MOST_DATES = 10_000;
+const DATED_PROPERTIES = ['dtstart', 'dtend', 'recurrence-id', 'exdate', 'rdate'];
+
+const datesIn = (component) =>
+  DATED_PROPERTIES.flatMap((name) => component.getAllProperties(name).flatMap(plainValues));
+
 /**
  * One item of a calendar. Each of its `series` is `{master?, overrides}`, the components of one UID; an event that
  * does not repeat is a series too. Times without a zone, and all-day events, are read in `timeZone`.
@@ -14,8 +20,10 @@ ICAL.design.strict = false;
 export function parseDocument(text, timeZone) {
   const calendar = ICAL.Component.fromString(text.trim());
   if (calendar.name !== 'vcalendar') throw new Error('Not a calendar');
+  const components = calendar.getAllSubcomponents('vevent');
+  if (components.flatMap(datesIn).length > MOST_DATES) throw new Error('Too many dates');
   const byUid = new Map();
-  for (const component of calendar.getAllSubcomponents('vevent')) {
+  for (const component of components) {
     const uid = component.getFirstPropertyValue('uid');
     if (!byUid.has(uid)) byUid.set(uid, { overrides: [] });
     if (component.hasProperty('recurrence-id')) byUid.get(uid).overrides.push(component);

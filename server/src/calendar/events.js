@@ -95,14 +95,16 @@ export const updateEvent = (services, actor, changes) =>
     }
     const slot = reschedule(document, series, occurrence, changes);
     componentsOf(series).forEach(update);
-    return { id: idAt(slot) };
+    // A new rule may leave this day out. An id without a slot means the first event.
+    return { id: idAt(findOccurrence(document, series, slot) && slot) };
   });
 
 export const deleteEvent = (services, actor, request) =>
-  changeEvent(services, actor, request, ({ document, series, occurrence }) => {
+  changeEvent(services, actor, request, ({ item, document, series, occurrence }) => {
+    const isGuest = Boolean(readPeople(occurrence.component, item.collection.addresses).response);
     if (isForOne(series, request)) removeOccurrence(document, series, occurrence);
     else for (const component of componentsOf(series)) document.calendar.removeSubcomponent(component);
-    if (series.master) stamp(series.master, services.clock.now());
+    if (series.master) stamp(series.master, services.clock.now(), { sequence: !isGuest });
   });
 
 /** Writes the person's answer into their own copy. The calendar server passes it on to the organiser. */

@@ -51,7 +51,7 @@ function endSeries(document, series, span) {
 }
 
 /** Deleted and changed occurrences stay with their slots, and one that kept the series' times goes on keeping them. */
-function moveExceptions(document, series, edited, { moveSlot, spanAt }) {
+function moveExceptions(document, series, { moveSlot, spanAt }) {
   const { master } = series;
   const timing = readTiming(document, master);
   for (const override of overridesOf(document, series).values()) {
@@ -59,7 +59,7 @@ function moveExceptions(document, series, edited, { moveSlot, spanAt }) {
     const isOnSchedule = slotOf(timing.start, start) === override.slot && days === timing.days && ms === timing.ms;
     const span = spanAt(moveSlot(override.slot));
     setMoments(override.component, 'recurrence-id', [span.start]);
-    if (isOnSchedule || override.component === edited) setSpan(override.component, span);
+    if (isOnSchedule) setSpan(override.component, span);
   }
   for (const name of ['exdate', 'rdate']) {
     const slots = readMoments(document, master, name).map((moment) => slotOf(timing.start, moment));
@@ -88,7 +88,9 @@ export function reschedule(document, series, occurrence, changes) {
 
   const isNewRule = repeat !== before.repeat;
   const rule = isNewRule ? RULES[repeat] : ruleOf(master, start);
-  const [from, to, time] = [dayOf(occurrence.slot), dayOf(span.start.wall), timeOfDay(span.start.wall)];
+  const [from, time] = [dayOf(occurrence.slot), timeOfDay(span.start.wall)];
+  // The series moves by as many days as this occurrence does, even if that had left its own day before.
+  const to = from + dayOf(span.start.wall) - dayOf(slotOf(start, occurrence.start));
   const moveDay = dayMover(isNewRule ? undefined : rule, from, to);
   const movedFirstDay = moveDay(dayOf(start.wall));
   const firstDay = isNewRule ? firstDayOf(rule, to, movedFirstDay) : movedFirstDay;
@@ -102,11 +104,12 @@ export function reschedule(document, series, occurrence, changes) {
   });
   const timeShift = time - timeOfDay(occurrence.slot);
   const moveSlot = (slot) => moveDay(dayOf(slot)) + timeOfDay(slot) + timeShift;
-  moveExceptions(document, series, occurrence.component, { moveSlot, spanAt });
+  moveExceptions(document, series, { moveSlot, spanAt });
+  if (occurrence.component !== master) setSpan(occurrence.component, span);
 
   const first = spanAt(firstDay + timeOfDay(start.wall) + timeShift);
   const movedUntil = before.repeatUntil && dateText(parseWall(before.repeatUntil) + to - from);
   setSpan(master, first);
   if (rule) writeRule(master, first.start, rule, changes.repeatUntil === undefined ? movedUntil : changes.repeatUntil);
-  return span.start.wall;
+  return moveSlot(occurrence.slot);
 }

@@ -12,7 +12,10 @@ export const UTC = { offsetAt: () => 0 };
 
 const IANA_NAMES = new Map(listZones().map((name) => [name.toLowerCase(), name]));
 const ZONE_RULE_STEPS = 200;
+// Far beyond any real item, and near enough to keep an odd one quick.
 const MOST_CHANGES = 1000;
+const MOST_YEARS = 200;
+const MOST_ZONES = 20;
 
 const isZoneName = (name) => IANA_NAMES.has(name.toLowerCase());
 
@@ -61,7 +64,7 @@ function definedZone(id, definition, expand) {
     const year = new Date(instant).getUTCFullYear();
     if (!byYear.has(year)) byYear.set(year, changesUpTo(year));
     const changes = byYear.get(year);
-    if (changes.length > MOST_CHANGES) throw new Error('Not a real time zone');
+    if (changes.length > MOST_CHANGES || byYear.size > MOST_YEARS) throw new Error('Too many changes of time');
     return changes.findLast(({ at }) => at <= instant)?.after ?? changes[0].before;
   }
   return { id, offsetAt };
@@ -69,7 +72,9 @@ function definedZone(id, definition, expand) {
 
 /** Gives the zone for a TZID of this calendar, and throws for one that nobody defines. */
 export function createZoneFinder(calendar, expand) {
+  const zones = new Map();
   function find(id) {
+    if (zones.size === MOST_ZONES) throw new Error('Too many time zones');
     // The zone database outlives the copy in an old event. Short names such as EST mean what the item says.
     if (id.includes('/') && isZoneName(id)) return namedZone(id);
     const definition = findDefinition(calendar, id);
@@ -78,7 +83,6 @@ export function createZoneFinder(calendar, expand) {
     if (!name) throw new Error('Unknown time zone');
     return namedZone(name, id);
   }
-  const zones = new Map();
   return (id) => zones.get(id) ?? zones.set(id, find(id)).get(id);
 }
 

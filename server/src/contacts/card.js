@@ -43,6 +43,10 @@ function addressOf(line) {
     : joined([box, building, street, joined([city, region, code]), country], '\n');
 }
 
+/** Apple keeps each group of contacts as a card of its own. */
+export const isGroup = (lines) =>
+  lines.some(({ name, value }) => ['KIND', 'X-ADDRESSBOOKSERVER-KIND'].includes(name) && /^group$/i.test(value));
+
 /** What lists and search need of a card. `name` is empty for a card that has none. */
 export function readSummary(lines) {
   const textsOf = (name) => linesNamed(lines, name).map(textOf).filter(Boolean);

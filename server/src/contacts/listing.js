@@ -3,7 +3,7 @@ import { foldForSearch, searchTerms } from '@inro/rules/search.js';
 import { z } from 'zod';
 import { cardDav, readItems, splitId } from '../dav/index.js';
 import { decodeCursor, PAGE_FETCH, toPage } from '../platform/paging.js';
-import { readSummary } from './card.js';
+import { isGroup, readSummary } from './card.js';
 import { parseLines } from './lines.js';
 import { pictureRef } from './pictures.js';
 
@@ -33,7 +33,9 @@ export const toContact = (id, card) => ({
 });
 
 function summarise(text) {
-  const summary = readSummary(parseLines(text));
+  const lines = parseLines(text);
+  if (isGroup(lines)) return { isGroup: true };
+  const summary = readSummary(lines);
   const { name, reading, company, department, title, phones, emails } = summary;
   summary.sortKey = foldForSearch(reading || shownName(summary)).slice(0, SORT_KEY_LENGTH);
   summary.words = foldForSearch([name, reading, company, department, title, ...emails].join('|'));
@@ -42,7 +44,10 @@ function summarise(text) {
   return text.length > 10_000 ? structuredClone(summary) : summary;
 }
 
-const readAll = (services, actor) => readItems(services, actor, cardDav, { key: 'contacts', read: summarise });
+async function readAll(services, actor) {
+  const { items, unreadable } = await readItems(services, actor, cardDav, { key: 'contacts', read: summarise });
+  return { items: items.filter(({ value }) => !value.isGroup), unreadable };
+}
 
 function matcher(q) {
   const terms = searchTerms(q);

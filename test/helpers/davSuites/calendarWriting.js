@@ -75,6 +75,17 @@ export function writesCalendars(addPerson) {
     assert.deepEqual(await inMarch(person), []);
   });
 
+  it('deletes a short series one event at a time, to the last', async () => {
+    const person = await addPerson();
+    for (const times of [hour('08', 1), { allDay: true, start: '2027-03-08', end: '2027-03-09' }]) {
+      await events.create(person, { title: 'Course', ...times, repeat: 'daily', repeatUntil: '2027-03-09' });
+      const listed = await inMarch(person);
+      assert.equal(listed.length, 2);
+      for (const { id } of listed) await events.remove(person, id);
+      assert.deepEqual(await inMarch(person), []);
+    }
+  });
+
   it('keeps what it does not know through an edit, under any file name', async () => {
     const person = await addPerson();
     const name = encodeURIComponent('会議 #1 a+b&c_d~@x');

@@ -55,6 +55,14 @@ describe('calendar', () => {
     );
   });
 
+  it('keeps a series on its day when its time is changed from an event that was moved to another', async () => {
+    const person = await addPerson();
+    const id = await events.create(person, { title: 'Sync', ...hour('15', 1), repeat: 'weekly' });
+    await bodyOf(events.change(person, id, hour('17', 1)));
+    await bodyOf(events.change(person, id, { ...hour('17', 5), scope: 'all' }));
+    assert.deepEqual(startsIn(await inMarch(person)), ['17T05:00', '22T05:00', '29T05:00']);
+  });
+
   it('refuses to move a series to a day that its rule does not name', async () => {
     const person = await addPerson();
     const id = await events.create(person, { title: 'Sync', ...hour('01', 1), repeat: 'weekdays' });

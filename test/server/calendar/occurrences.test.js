@@ -65,6 +65,7 @@ describe('occurrences', () => {
       event('DTSTART:19700101T000000Z', 'RRULE:FREQ=MINUTELY;COUNT=999999999;BYDAY=MO,TU'),
       event('DTSTART:20270101T000000Z', Array(1000).fill('RRULE:FREQ=DAILY')),
       [vtimezone('Odd', ['STANDARD', '+0900', '+0900', 'FREQ=SECONDLY']), inZone],
+      event('DTSTART:20270101T000000Z', Array(20_000).fill('EXDATE:20270101T000000Z')),
       inZone,
     ]) {
       assert.throws(() => timesIn(parts), /Maximum|Too many|Unknown time zone/);

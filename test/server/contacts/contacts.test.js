@@ -26,8 +26,12 @@ describe('contacts', () => {
     }
   });
 
-  it('pages through people of one name without a gap', async () => {
+  it('pages through people of one name without a gap, and leaves groups out', async () => {
     const person = await addPerson();
+    await person.contacts.put(
+      'group.vcf',
+      vcard('UID:group', 'FN:Golf', 'N:Golf;;;;', 'X-ADDRESSBOOKSERVER-KIND:group'),
+    );
     for (let n = 0; n < 35; n += 1) await person.contacts.put(`${n}.vcf`, vcard(`UID:${n}`, 'FN:Sato', 'N:Sato;;;;'));
     assert.equal((await bodyOf(person.get('/contacts'))).items.length, 30);
     assert.equal(new Set((await allPages(person, '/contacts')).map(({ id }) => id)).size, 35);

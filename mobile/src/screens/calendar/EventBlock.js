@@ -8,6 +8,17 @@ import { makeStyles, tintFor, useTheme } from '../../theme/index.js';
 import { GRID_TEXT_SCALE } from './measures.js';
 
 const FRAME = 10;
+const WRAPS_ANYWHERE = /[\u2e80-\ud7ff]/;
+
+/** A word a line, since a column of the week is too narrow to wrap without breaking words. */
+function WholeWords({ title, lines, ...text }) {
+  const wraps = WRAPS_ANYWHERE.test(title);
+  return (wraps ? [title] : title.split(/\s+/, lines)).map((words, position) => (
+    <Text key={position} {...text} numberOfLines={wraps ? lines : 1}>
+      {words}
+    </Text>
+  ));
+}
 
 /** An event at its `place` in the grid. It is an outline until accepted, and struck out once it is off. */
 export function EventBlock({ event, place, narrow }) {
@@ -21,6 +32,7 @@ export function EventBlock({ event, place, narrow }) {
   const hasDetail = !narrow && lines > 1;
   const reach = Math.max(0, size.touch - place.height) / 2;
   const text = { variant, tone: isOutline ? 'text' : 'onFill', maxFontSizeMultiplier: GRID_TEXT_SCALE };
+  const titleText = { ...text, style: isOff(event) && styles.off };
   return (
     <Touchable
       label={words.spoken(event)}
@@ -36,9 +48,13 @@ export function EventBlock({ event, place, narrow }) {
           { borderColor: isOff(event) ? colors.border : tint, backgroundColor: isOutline ? colors.card : tint },
         ]}
       >
-        <Text {...text} bold={!narrow} numberOfLines={hasDetail ? lines - 1 : lines} style={isOff(event) && styles.off}>
-          {words.title(event)}
-        </Text>
+        {narrow && lines > 1 ? (
+          <WholeWords {...titleText} lines={lines} title={words.title(event)} />
+        ) : (
+          <Text {...titleText} bold={!narrow} numberOfLines={hasDetail ? lines - 1 : 1}>
+            {words.title(event)}
+          </Text>
+        )}
         {hasDetail && (
           <Text {...text} numberOfLines={1}>
             {dotted(words.hours(event), event.location)}

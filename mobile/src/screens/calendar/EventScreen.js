@@ -5,8 +5,10 @@ import { View } from 'react-native';
 import { fetchEvent } from '../../api/calendar.js';
 import { describeError } from '../../api/errors.js';
 import { useApiQuery } from '../../api/hooks.js';
+import { useOpenLink } from '../../browser/useOpenLink.js';
 import { withSpan } from '../../calendar/eventTimes.js';
 import { dotted, useEventWords } from '../../calendar/useEventWords.js';
+import { splitBody } from '../../chat/richText.js';
 import { Banner } from '../../components/Banner.js';
 import { Button } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
@@ -40,6 +42,20 @@ function Summary({ event }) {
   );
 }
 
+function LinkedText({ text }) {
+  const styles = useStyles();
+  const openLink = useOpenLink();
+  return splitBody(text).map((piece, position) =>
+    piece.link ? (
+      <Text key={position} role="link" tone="accent" onPress={() => openLink(piece.link)} style={styles.link}>
+        {piece.text}
+      </Text>
+    ) : (
+      piece.text
+    ),
+  );
+}
+
 function Facts({ event: { location, notes, repeat, repeatUntil, repeatCount } }) {
   const { t } = useTranslation();
   const format = useFormat();
@@ -58,7 +74,7 @@ function Facts({ event: { location, notes, repeat, repeatUntil, repeatCount } })
     <Card>
       {facts.map(([icon, label, text]) => (
         <FactRow key={icon} icon={icon} label={label}>
-          {text}
+          <LinkedText text={text} />
         </FactRow>
       ))}
     </Card>
@@ -112,5 +128,6 @@ export function EventScreen() {
 }
 
 const useStyles = makeStyles(({ radius, space }) => ({
+  link: { textDecorationLine: 'underline' },
   summary: { gap: 4, padding: space.sheet, borderRadius: radius.card },
 }));

@@ -25,6 +25,8 @@ export async function startRelay(targetUrl) {
   return {
     url: `${protocol}//127.0.0.1:${server.address().port}`,
     cut,
+    /** Leaves the open connections up, but passes nothing more on. */
+    freeze: () => sockets.forEach((socket) => socket.unpipe()),
     openCount: () => sockets.size,
     acceptedCount: () => accepted,
     setMode(next) {

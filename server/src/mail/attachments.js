@@ -1,6 +1,7 @@
+import { limits } from '@inro/rules/limits.js';
 import { fileIdOf, toFileItem } from '../files/index.js';
 import { found } from '../platform/problem.js';
-import { TRANSFER, withImap } from './connections.js';
+import { withImap } from './connections.js';
 import { BY_UID, openFolder } from './folders.js';
 import { idOf, locationOf } from './locations.js';
 import { describeFile, findFile, isAttachedMail, treeOf } from './parts.js';
@@ -52,7 +53,10 @@ export const attachmentSource = {
         connectorId: connector.id,
         // The same key names another mail in every mailbox.
         version: `${actor.user.id} ${Number(mail.internalDate)}`,
-        read: () => inFolder(async (reader) => (await downloadParts(reader, location.uid, [file]))[0], TRANSFER),
+        read: () =>
+          inFolder(async (reader) => (await downloadParts(reader, location.uid, [file]))[0], {
+            bytes: Math.min(file.size ?? 0, limits.viewedFileBytes),
+          }),
       };
     });
   },

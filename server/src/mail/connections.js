@@ -14,9 +14,7 @@ const PEOPLE_KEPT_CONNECTED = 1000;
 // An open connection outlives a changed password, so it has to sign in again now and then.
 const REUSE_MS = 15 * MINUTE;
 const USUAL_MS = 20 * SECOND;
-
-/** For work that carries whole attachments. */
-export const TRANSFER = { limitMs: 90 * SECOND };
+const SLOWEST_BYTES_PER_MS = 500;
 
 const poolsOf = perProcess((services) => {
   const pools = new LRUCache({
@@ -75,10 +73,13 @@ async function lendClient(services, tenant, { pool, connector, account }, deadli
   }
 }
 
-/** Runs `work(client, connector)` alone on one of the person's IMAP connections, and hangs up on a slow server. */
-export const withImap = (services, actor, work, { limitMs = USUAL_MS } = {}) =>
+/**
+ * Runs `work(client, connector)` alone on one of the person's IMAP connections, and hangs up on a slow server.
+ * Work that carries many `bytes` gets longer.
+ */
+export const withImap = (services, actor, work, { bytes = 0 } = {}) =>
   withPool(services, actor, async (mailbox) => {
-    const deadline = AbortSignal.timeout(limitMs);
+    const deadline = AbortSignal.timeout(USUAL_MS + Math.ceil(bytes / SLOWEST_BYTES_PER_MS));
     try {
       return await mailbox.pool.imap(() => lendClient(services, actor.tenant, mailbox, deadline, work));
     } catch (error) {

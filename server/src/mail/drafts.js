@@ -1,6 +1,6 @@
 import { connectorOf } from '../connectors/index.js';
 import { composeMail } from './compose.js';
-import { TRANSFER, withImap } from './connections.js';
+import { withImap } from './connections.js';
 import { BY_UID } from './folders.js';
 import { findDrafts, messageIdOf } from './identity.js';
 import { accepted } from './imap.js';
@@ -21,7 +21,7 @@ export async function saveDraft(services, actor, mail) {
     accepted(await client.append(client.mailbox.path, ownCopy, ['\\Draft', '\\Seen']));
     await erase(client, older);
   }
-  await withImap(services, actor, replace, TRANSFER);
+  await withImap(services, actor, replace, { bytes: ownCopy.length });
 }
 
 export const discardDraft = (services, actor, { clientId, draftId }) =>

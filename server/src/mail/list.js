@@ -9,9 +9,9 @@ import { LARGEST_UID } from './locations.js';
 import { fetchPreviews } from './previews.js';
 import { hasAttachments, SUMMARY_QUERY, summaryOf } from './summary.js';
 
-const FIRST_SPAN = 4 * limits.pageSize;
-const SPAN_GROWTH = 4;
-const STRUCTURES_PER_FETCH = 200;
+const FIRST_SPAN = 2 * limits.pageSize;
+const SPAN_GROWTH = 3;
+const STRUCTURES_PER_FETCH = 60;
 
 const positionSchema = z.tuple([z.string(), z.int().min(1).max(LARGEST_UID)]);
 

@@ -6,6 +6,9 @@ const MACHINE_PARTS = /^(message\/(?!rfc822)|text\/rfc822-headers|application\/(
 // 76 characters and a line end carry 57 bytes.
 const BASE64_YIELD = 57 / 78;
 
+// imapflow leaves out a structure that is too large to read.
+const NO_PARTS = { type: 'multipart/mixed' };
+
 const isMultipart = (node) => node.type.startsWith('multipart/');
 
 export const givenNameOf = (node) => node.dispositionParameters?.filename ?? node.parameters?.name;
@@ -16,7 +19,8 @@ const isBody = (node) =>
 export const isAttachedMail = (node) => node.type === ATTACHED_MAIL;
 
 /** A mail's tree of parts. IMAP numbers a lone body as if it were the first part; `within` is an attached mail's. */
-export const treeOf = (root, within) => (isMultipart(root) ? root : { ...root, part: within ? `${within}.1` : '1' });
+export const treeOf = (root = NO_PARTS, within) =>
+  isMultipart(root) ? root : { ...root, part: within ? `${within}.1` : '1' };
 
 export const treeOfAttached = (node) => treeOf(node.childNodes[0], node.part);
 

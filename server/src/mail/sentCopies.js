@@ -1,5 +1,5 @@
 import { newId } from '../platform/ids.js';
-import { TRANSFER, withImap } from './connections.js';
+import { withImap } from './connections.js';
 import { eraseDrafts } from './drafts.js';
 import { BY_UID, folderWithRole, openFolder } from './folders.js';
 import { accepted } from './imap.js';
@@ -26,7 +26,9 @@ async function file(client, connector, { messageId, ownCopy, date, draftId }) {
 export async function fileSentCopy(services, actor, copy) {
   const { db, sealer, log } = services;
   try {
-    await withImap(services, actor, (client, connector) => file(client, connector, copy), TRANSFER);
+    await withImap(services, actor, (client, connector) => file(client, connector, copy), {
+      bytes: copy.ownCopy.length,
+    });
     return true;
   } catch (error) {
     log.warn({ error }, 'a sent mail waits to be filed');

@@ -55,6 +55,17 @@ describe('connections to the mail server', () => {
     assert.equal(await inbox(emi), '200');
   });
 
+  it('are given up when the server stops answering on them', async (t) => {
+    const { relay, emi } = await personBehindRelay(t);
+    await inbox(emi);
+    relay.freeze();
+    const { timeout } = AbortSignal;
+    const shortened = t.mock.method(AbortSignal, 'timeout', () => timeout(100));
+    assert.equal(await inbox(emi), '502 connector_unavailable');
+    shortened.mock.restore();
+    assert.equal(await inbox(emi), '200');
+  });
+
   it("take a self-signed STARTTLS inside the company's networks", async () => {
     const emi = await (await addMailCompany(inro, selfSigned)).addMailUser();
     assert.equal(outcome(await emi.post('/mail/send', MAIL)), '200');

@@ -118,6 +118,24 @@ describe('the mail list', () => {
     assert.equal(emi.countIn('INBOX'), 1);
   });
 
+  it('is not broken by one malformed mail', async () => {
+    const emi = await company.addMailUser();
+    const sources = [
+      `Content-Type: text/html\r\n\r\n${'<b>'.repeat(5000)}`,
+      'Content-Type: multipart/mixed\r\n\r\nNo boundary',
+      'Date: soon\r\nFrom: undisclosed:;\r\nContent-Type: text/plain; charset=odd\r\n\r\nText',
+      '\r\n',
+    ];
+    for (const raw of sources) await emi.receive({ raw });
+    const opened = await Promise.all(
+      (await emi.list()).items.map(({ id }) => emi.get(`/mail/messages/${id}?withText=true`)),
+    );
+    assert.deepEqual(
+      opened.map(outcome),
+      sources.map(() => '200'),
+    );
+  });
+
   it('answers bad input clearly', async () => {
     const emi = await company.addMailUser();
     const expected = {

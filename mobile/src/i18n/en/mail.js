@@ -10,7 +10,7 @@ export const mail = {
   },
   filters: { all: 'All', unread: 'Unread', flagged: 'Flagged', attachments: 'Attachments' },
   folders: 'Folders',
-  changeFolder: '{{name}}, change folder',
+  changeFolder: 'change folder',
   unreadCount_one: '{{count}} unread',
   unreadCount_other: '{{count}} unread',
   search: 'Search mail',

@@ -10,7 +10,7 @@ export const mail = {
   },
   filters: { all: 'すべて', unread: '未読', flagged: 'フラグ付き', attachments: '添付あり' },
   folders: 'フォルダー',
-  changeFolder: '{{name}}、フォルダーを切り替え',
+  changeFolder: 'フォルダーを切り替え',
   unreadCount_one: '未読 {{count}} 件',
   unreadCount_other: '未読 {{count}} 件',
   search: 'メールを検索',

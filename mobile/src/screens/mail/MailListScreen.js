@@ -11,8 +11,8 @@ import { SearchField, useSearch } from '../../components/SearchField.js';
 import { mailKeys } from '../../mail/queryKeys.js';
 import { useWorkspace } from '../../session/context.js';
 import { MailboxHeader } from './MailboxHeader.js';
+import { MailboxRow } from './MailboxRow.js';
 import { MailMenu } from './MailMenu.js';
-import { MailRow } from './MailRow.js';
 import { INBOX, useFolders } from './useFolders.js';
 
 // The server pages by when a mail entered the folder, which would put one that Undo brought back on top.
@@ -64,7 +64,7 @@ export function MailListScreen() {
         items={items}
         filtered={Boolean(q || filter)}
         empty={{ icon: folder.icon, title: t('mail.emptyTitle'), hint: t('mail.emptyHint') }}
-        renderRow={(mail) => <MailRow mail={mail} role={folder.role} onMenu={setMenuFor} />}
+        renderRow={(mail) => <MailboxRow mail={mail} role={folder.role} onMenu={setMenuFor} />}
       />
       {menuFor && <MailMenu mail={menuFor} onClose={() => setMenuFor(null)} />}
     </Screen>

@@ -2,11 +2,9 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Icon } from '../../components/Icon.js';
+import { Header } from '../../components/Header.js';
 import { IconButton } from '../../components/IconButton.js';
 import { SheetAction } from '../../components/Sheet.js';
-import { Text } from '../../components/Text.js';
-import { Touchable } from '../../components/Touchable.js';
 import { makeStyles } from '../../theme/index.js';
 import { FolderSheet } from './FolderSheet.js';
 
@@ -20,24 +18,13 @@ export function MailboxHeader({ folder, onChoose }) {
     router.push('/mail/signature');
   }
   return (
-    <View style={styles.header}>
-      <Touchable
-        label={t('mail.changeFolder', { name: folder.title })}
-        onPress={() => setChoosing(true)}
-        style={styles.folder}
-      >
-        <View style={styles.title}>
-          <Text variant="title" numberOfLines={1} style={styles.name}>
-            {folder.title}
-          </Text>
-          <Icon name="menu-down" />
-        </View>
-        {folder.unread > 0 && (
-          <Text variant="meta" tone="secondary">
-            {t('mail.unreadCount', { count: folder.unread })}
-          </Text>
-        )}
-      </Touchable>
+    <Header
+      large
+      title={folder.title}
+      titleLabel={t('mail.changeFolder')}
+      subtitle={folder.unread > 0 && t('mail.unreadCount', { count: folder.unread })}
+      onTitlePress={() => setChoosing(true)}
+    >
       <IconButton filled icon="pencil-outline" label={t('mail.newMail')} onPress={() => router.push('/mail/compose')} />
       {choosing && (
         <FolderSheet
@@ -51,21 +38,10 @@ export function MailboxHeader({ folder, onChoose }) {
           </View>
         </FolderSheet>
       )}
-    </View>
+    </Header>
   );
 }
 
-const useStyles = makeStyles(({ colors, size, space }) => ({
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    minHeight: 58,
-    paddingLeft: space.sheet,
-    paddingRight: 5,
-  },
-  folder: { flexShrink: 1, justifyContent: 'center', minHeight: size.touch },
-  title: { flexDirection: 'row', alignItems: 'center', gap: 4 },
-  name: { flexShrink: 1 },
+const useStyles = makeStyles(({ colors }) => ({
   settings: { marginTop: 4, paddingTop: 4, borderTopWidth: 1, borderTopColor: colors.softBorder },
 }));

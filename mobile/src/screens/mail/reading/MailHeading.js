@@ -8,7 +8,7 @@ import { Text } from '../../../components/Text.js';
 import { useFormat } from '../../../i18n/useFormat.js';
 import { useMailOptions } from '../../../mail/useMailOptions.js';
 import { makeStyles } from '../../../theme/index.js';
-import { LabelChip, useLabelOf } from '../LabelChip.js';
+import { LabelChip, useLabelOf } from '../../../mail/LabelChip.js';
 
 export function MailSubject({ mail }) {
   const { t } = useTranslation();

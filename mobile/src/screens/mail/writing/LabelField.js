@@ -9,7 +9,7 @@ import { Touchable } from '../../../components/Touchable.js';
 import { useMailOptions } from '../../../mail/useMailOptions.js';
 import { usePolicy } from '../../../session/context.js';
 import { makeStyles } from '../../../theme/index.js';
-import { LabelChip, labelToneOf, useLabelOf } from '../LabelChip.js';
+import { LabelChip, labelToneOf, useLabelOf } from '../../../mail/LabelChip.js';
 import { FormLine } from './TextFields.js';
 
 export function LabelField({ control }) {

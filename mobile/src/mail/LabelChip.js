@@ -1,8 +1,8 @@
 import { View } from 'react-native';
-import { Text } from '../../components/Text.js';
-import { toneOf } from '../../mail/tones.js';
-import { useMailOptions } from '../../mail/useMailOptions.js';
-import { makeStyles, useTheme } from '../../theme/index.js';
+import { Text } from '../components/Text.js';
+import { toneOf } from './tones.js';
+import { useMailOptions } from './useMailOptions.js';
+import { makeStyles, useTheme } from '../theme/index.js';
 
 const FILLS = { error: 'errorTint', warning: 'warningTint', accent: 'selected' };
 

@@ -19,6 +19,7 @@ const PUBLIC = [
   'GET /directory/:id',
   'GET /file/:id',
   'GET /health',
+  'GET /tenants/:code/jwks.json',
   'GET /tenants/:tenantCode/connectors/:id/callback',
   'POST /auth/login',
   'POST /auth/logout',

@@ -112,6 +112,8 @@ describe('chat', needsChromium(), () => {
     await taro.say(room, 'About that', { replyTo: first.id });
     await emi.ask({ type: 'read', roomId: room.id, position: 76 });
     const page = await phones.open(emi, { path: `/chat/${room.id}` });
+    await page.waitForResponse(/before=67/);
+    await page.getByRole('progressbar').waitFor({ state: 'detached' });
     await assertOnScreen(page, page.getByText('76 unread', { exact: true }));
 
     await button(page, 'Jump to latest').click();

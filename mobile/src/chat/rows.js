@@ -24,12 +24,12 @@ export function toRows({ room, messages, outbox, asFound, userId }) {
   return [...messages, ...unsent].map((message, index, all) => {
     const previous = all[index - 1];
     const isOwn = message.senderId === userId;
-    const startsDay = !previous || !isSameDay(previous.createdAt, message.createdAt);
+    const startsDay = previous ? !isSameDay(previous.createdAt, message.createdAt) : (message.position ?? 1) === 1;
     const unreadFromHere = asFound && message.position === asFound.readPosition + 1 ? asFound.unread : 0;
     const continues =
       !startsDay &&
       !unreadFromHere &&
-      previous.senderId === message.senderId &&
+      previous?.senderId === message.senderId &&
       new Date(message.createdAt) - new Date(previous.createdAt) < SAME_BREATH_MS;
     return {
       key: keyOf(message),

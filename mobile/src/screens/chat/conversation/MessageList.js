@@ -1,12 +1,11 @@
 import { FlashList } from '@shopify/flash-list';
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 import { describeError } from '../../../api/errors.js';
-import { useApiMutation } from '../../../api/hooks.js';
 import { reachesLatest } from '../../../chat/rows.js';
-import { useChat, useRoomUnread } from '../../../chat/useChat.js';
+import { useRoomUnread } from '../../../chat/useChat.js';
 import { Badge } from '../../../components/Badge.js';
 import { Banner } from '../../../components/Banner.js';
 import { IconButton } from '../../../components/IconButton.js';
@@ -14,8 +13,9 @@ import { StateMessage } from '../../../components/StateMessage.js';
 import { makeStyles } from '../../../theme/index.js';
 import { MessageRow } from './MessageRow.js';
 import { useMarkRead } from './useMarkRead.js';
+import { usePaging } from './usePaging.js';
+import { useReadingPlace } from './useReadingPlace.js';
 
-const ON_SCREEN = { itemVisiblePercentThreshold: 1, minimumViewTime: 80 };
 const keyOf = (row) => row.key;
 const kindOf = (row) => row.message.kind ?? 'text';
 
@@ -30,32 +30,15 @@ function JumpToLatest({ roomId, onPress }) {
   );
 }
 
-/** How far down the conversation has been on screen, and whether its end is out of sight. */
-function useReadingPlace() {
-  const [furthest, setFurthest] = useState(0);
-  const [isAway, setIsAway] = useState(false);
-  const onViewableItemsChanged = useCallback(({ viewableItems }) => {
-    const positions = viewableItems.map(({ item }) => item?.message.position ?? 0);
-    setFurthest((before) => Math.max(before, ...positions));
-  }, []);
-  function onScroll({ nativeEvent: { contentSize, contentOffset, layoutMeasurement } }) {
-    setIsAway(contentSize.height - contentOffset.y > 1.25 * layoutMeasurement.height);
-  }
-  return { furthest, isAway, tracking: { viewabilityConfig: ON_SCREEN, onViewableItemsChanged, onScroll } };
-}
-
-export function MessageList({ room, timeline, rows, listRef, highlighted, jumpTo, jumpToLatest, onHold }) {
+export function MessageList({ room, timeline, rows, listRef, highlighted, isJumping, jumpTo, jumpToLatest, onHold }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const chat = useChat();
   const { messages, anchor } = timeline;
-  const { furthest, isAway, tracking } = useReadingPlace();
-  useMarkRead(room, furthest);
+  const { top, bottom, isAway, listProps } = useReadingPlace();
+  const { older, newer } = usePaging({ room, messages, top, bottom, isJumping });
+  useMarkRead(room, bottom);
 
-  const older = useApiMutation(() => chat.loadOlder(room.id));
-  const newer = useApiMutation(() => chat.loadNewer(room.id));
   const failed = [older, newer].find(({ isError }) => isError);
-  const hasOlder = messages[0]?.position > 1;
   const isAtLatest = reachesLatest(room, messages);
   // The message before the anchor gives it some context.
   const [firstIndex] = useState(() => anchor && Math.max(0, Math.min(anchor - messages[0]?.position, rows.length) - 1));
@@ -92,20 +75,17 @@ export function MessageList({ room, timeline, rows, listRef, highlighted, jumpTo
           autoscrollToBottomThreshold: isAtLatest ? 0.25 : undefined,
           animateAutoScrollToBottom: false,
         }}
-        onStartReached={() => hasOlder && !older.isPending && older.mutate()}
-        onStartReachedThreshold={0.75}
-        onEndReached={() => !isAtLatest && !newer.isPending && newer.mutate()}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
-        {...tracking}
+        {...listProps}
       />
       <View style={styles.notice}>
-        {older.isPending && <ActivityIndicator aria-label={t('common.loading')} />}
+        {older.isFetching && <ActivityIndicator aria-label={t('common.loading')} />}
         {failed && (
           <Banner
             kind="error"
             message={describeError(t, failed.error)}
-            action={{ label: t('common.retry'), onPress: () => failed.mutate() }}
+            action={{ label: t('common.retry'), onPress: () => failed.refetch() }}
           />
         )}
       </View>

@@ -12,6 +12,7 @@ export function useJumps({ room, rows, sought }) {
   const animated = !useReducedMotion();
   const listRef = useRef(null);
   const [highlighted, setHighlighted] = useState(sought);
+  const [isJumping, setIsJumping] = useState(false);
   const indexOf = (position) => rows.findIndex(({ message }) => message.position === position);
 
   useEffect(() => {
@@ -19,11 +20,13 @@ export function useJumps({ room, rows, sought }) {
     return () => clearTimeout(timer);
   }, [highlighted]);
 
-  function jumpTo(position) {
+  async function jumpTo(position) {
     const index = indexOf(position);
-    const arrived =
-      index < 0 ? chat.show(room.id, position) : listRef.current.scrollToIndex({ index, viewPosition: 0.3, animated });
-    arrived.then(() => setHighlighted(position), report);
+    setIsJumping(true);
+    if (index < 0) await chat.show(room.id, position).catch(report);
+    else await listRef.current.scrollToIndex({ index, viewPosition: 0.3, animated });
+    setIsJumping(false);
+    setHighlighted(position);
   }
 
   function jumpToLatest() {
@@ -32,5 +35,5 @@ export function useJumps({ room, rows, sought }) {
     else requestAnimationFrame(() => listRef.current?.scrollToEnd({ animated }));
   }
 
-  return { listRef, highlighted, jumpTo, jumpToLatest };
+  return { listRef, highlighted, isJumping, jumpTo, jumpToLatest };
 }

@@ -1,5 +1,5 @@
 import { useIsFocused } from 'expo-router';
-import { useEffect, useSyncExternalStore } from 'react';
+import { useEffect, useState, useSyncExternalStore } from 'react';
 import { useChat, useChatState } from '../../../chat/useChat.js';
 import { useDevice } from '../../../session/context.js';
 
@@ -10,8 +10,10 @@ export function useMarkRead(room, position) {
   const isActive = useSyncExternalStore(appState.subscribe, appState.current) === 'active';
   const isFocused = useIsFocused();
   const connected = useChatState((state) => state.connected);
-  const isDue = isActive && isFocused && connected && position > room.readPosition;
+  const [furthest, setFurthest] = useState(position);
+  if (position > furthest) setFurthest(position);
+  const isDue = isActive && isFocused && connected && furthest > room.readPosition;
   useEffect(() => {
-    if (isDue) chat.markRead(room.id, position);
-  }, [chat, room.id, position, isDue]);
+    if (isDue) chat.markRead(room.id, furthest);
+  }, [chat, room.id, furthest, isDue]);
 }

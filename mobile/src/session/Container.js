@@ -11,7 +11,8 @@ import { useClipboardGuard } from './useClipboardGuard.js';
 function Cover() {
   const styles = useStyles();
   const { appState } = useDevice();
-  if (useSyncExternalStore(appState.subscribe, appState.current) === 'active') return null;
+  const state = useSyncExternalStore(appState.subscribe, appState.current);
+  if (state !== 'inactive' && state !== 'background') return null;
   return (
     <Portal>
       <View testID="cover" style={[StyleSheet.absoluteFill, styles.cover]} />

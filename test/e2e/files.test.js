@@ -132,6 +132,8 @@ describe('Files and the Viewer', needsChromium(), () => {
       mimeType: 'application/pdf',
       buffer: await pdfDocument({ title: 'Minutes' }),
     });
+    await button(page, 'Remove 議事録.pdf').waitFor();
+    await button(page, 'Send').click();
 
     const colleague = await phones.open(ken, { path: `/chat/${room.id}` });
     for (const [name, counter] of [

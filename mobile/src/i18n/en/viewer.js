@@ -8,6 +8,7 @@ export const viewer = {
   queued: 'Waiting for the server',
   converting: 'Opening the file',
   onServer: 'It opens on the server, not on your phone.',
+  sendToChat: 'Send to chat',
   page: 'Page {{page}}',
   counter: 'Page {{page}} of {{pageCount}}. Go to page',
   morePages: 'Preparing the other pages',

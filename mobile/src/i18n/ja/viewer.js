@@ -8,6 +8,7 @@ export const viewer = {
   queued: 'サーバーの順番を待っています',
   converting: 'ファイルを開いています',
   onServer: '端末ではなく、サーバー上で開きます。',
+  sendToChat: 'チャットに送る',
   page: '{{page}}ページ',
   counter: '{{pageCount}}ページ中{{page}}ページ。ページを移動',
   morePages: '残りのページを準備中',

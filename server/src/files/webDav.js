@@ -1,15 +1,17 @@
+import { unescape } from 'node:querystring';
+import { Readable } from 'node:stream';
 import { isStorable } from '@inro/rules/fields.js';
 import { limits } from '@inro/rules/limits.js';
-import { unescape } from 'node:querystring';
-import { propfind } from 'tsdav';
 import { accountFetch, withAccount } from '../connectors/index.js';
 import { Problem } from '../platform/problem.js';
+import { readMultistatus } from './multistatus.js';
 
-const PROPERTIES = { 'd:resourcetype': {}, 'd:getcontentlength': {}, 'd:getlastmodified': {}, 'd:getetag': {} };
+const PROPFIND = `<?xml version="1.0" encoding="utf-8"?>
+<propfind xmlns="DAV:"><prop><resourcetype/><getcontentlength/><getlastmodified/><getetag/></prop></propfind>`;
 const MAX_LISTING_BYTES = 32 * 1024 * 1024;
 const HIDDEN_STATUSES = [403, 404, 410];
 
-const segmentsOf = (url) => new URL(url).pathname.split('/').filter(Boolean).map(unescape);
+const segmentsOf = (url, base) => new URL(url, base).pathname.split('/').filter(Boolean).map(unescape);
 
 /** A path is relative to the connector's address, unescaped, and ends in a slash for a folder. */
 function urlOf({ baseUrl }, path) {
@@ -18,49 +20,53 @@ function urlOf({ baseUrl }, path) {
   return url.href;
 }
 
-async function readBody(response, maxBytes, tooLarge) {
+async function* chunksOf(response, maxBytes, tooLarge) {
   if (!response.ok) {
     await response.body?.cancel();
     throw new Problem(HIDDEN_STATUSES.includes(response.status) ? 'not_found' : 'connector_refused');
   }
-  const chunks = [];
   let size = 0;
   try {
     for await (const chunk of response.body) {
       size += chunk.length;
       if (size > maxBytes) break;
-      chunks.push(chunk);
+      yield chunk;
     }
   } catch (cause) {
     throw new Problem('connector_unavailable', { cause });
   }
   if (size > maxBytes) throw new Problem(tooLarge);
-  return Buffer.concat(chunks);
 }
 
 const signedIn = (services, actor, connector, work) =>
   withAccount(services, actor, connector, (account) => work(accountFetch(services, actor.tenant, connector, account)));
 
-function toEntry({ href, props }, url) {
-  const segments = segmentsOf(new URL(href, url));
-  const size = Number(props.getcontentlength) || 0;
-  const modifiedAt = new Date(props.getlastmodified).toJSON() ?? undefined;
-  const isFolder = props.resourcetype?.collection !== undefined;
-  const version = JSON.stringify([props.getetag, modifiedAt, size]);
-  return { depth: segments.length, name: segments.at(-1), isFolder, size, modifiedAt, version };
+function toEntry(facts, url) {
+  const segments = segmentsOf(facts.get('href'), url);
+  const size = Number(facts.get('getcontentlength')) || 0;
+  const modifiedAt = new Date(facts.get('getlastmodified')).toJSON() ?? undefined;
+  const version = JSON.stringify([facts.get('getetag'), modifiedAt, size]);
+  return {
+    depth: segments.length,
+    name: segments.at(-1),
+    isFolder: facts.has('collection'),
+    size,
+    modifiedAt,
+    version,
+  };
 }
 
 const describe = (services, actor, { connector, path }, depth) =>
   signedIn(services, actor, connector, async (fetch) => {
     const url = urlOf(connector, path);
-    async function boundedFetch(...request) {
-      const response = await fetch(...request);
-      const body = await readBody(response, MAX_LISTING_BYTES, 'limit_reached');
-      return new Response(body, { headers: { 'content-type': 'text/xml' } });
-    }
-    const answers = await propfind({ url, depth, props: PROPERTIES, fetch: boundedFetch });
-    if (!answers[0]?.props) throw new Problem('connector_unavailable');
-    return answers.filter(({ ok, href }) => ok && URL.canParse(href, url)).map((answer) => toEntry(answer, url));
+    const response = await fetch(url, {
+      method: 'PROPFIND',
+      headers: { depth, 'content-type': 'text/xml' },
+      body: PROPFIND,
+    });
+    return (await readMultistatus(chunksOf(response, MAX_LISTING_BYTES, 'limit_reached')))
+      .filter((facts) => facts.has('propstat') && URL.canParse(facts.get('href'), url))
+      .map((facts) => toEntry(facts, url));
   });
 
 // A name becomes part of a path, so it must not be able to leave its folder.
@@ -77,5 +83,5 @@ export const describeEntry = async (services, actor, place) => (await describe(s
 export const fetchEntry = (services, actor, { connector, path }) =>
   signedIn(services, actor, connector, async (fetch) => {
     const response = await fetch(urlOf(connector, path), { signal: AbortSignal.timeout(limits.conversionMs) });
-    return readBody(response, limits.viewedFileBytes, 'file_too_large');
+    return Buffer.concat(await Readable.from(chunksOf(response, limits.viewedFileBytes, 'file_too_large')).toArray());
   });

@@ -49,7 +49,9 @@ export function ViewerScreen() {
       title={file?.name ?? t('viewer.title')}
       subtitle={file && `${t(`files.kinds.${fileKindOf(file)}`)} · ${format.bytes(file.size)}`}
     >
-      {canSend && <IconButton icon="chat-plus-outline" label={t('viewer.sendToChat')} onPress={() => setSending(true)} />}
+      {canSend && (
+        <IconButton icon="chat-plus-outline" label={t('viewer.sendToChat')} onPress={() => setSending(true)} />
+      )}
     </Header>
   );
   return (

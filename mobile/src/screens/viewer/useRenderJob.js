@@ -25,6 +25,8 @@ export function useRenderJob(fileId) {
   const unlock = useApiMutation(sendPassword, {
     onSuccess: (job) => queryClient.setQueryData(queryKey, job),
     gcTime: 0,
+    // Files learns only now that this one is encrypted.
+    invalidates: [['files']],
   });
   return { query, unlock, restart: () => queryClient.resetQueries({ queryKey }) };
 }

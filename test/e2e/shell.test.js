@@ -2,10 +2,12 @@ import assert from 'node:assert/strict';
 import { after, afterEach, before, describe, it } from 'node:test';
 import { HOUR } from '../../rules/limits.js';
 import { setContractActive } from '../../server/src/tenants/index.js';
+import { addDirectory } from '../helpers/directory.js';
 import { eventually } from '../helpers/eventually.js';
 import { startInro } from '../helpers/inro.js';
 import { button, needsChromium, see, seeNo, setPhone, startPhones } from '../helpers/phones.js';
 import { signInByHand } from '../helpers/signIn.js';
+import { upload } from '../helpers/viewer.js';
 
 const HOME = /Good \w+, Emi/;
 const MENU_HINT = 'Slide to a place';
@@ -89,7 +91,7 @@ describe('getting around', needsChromium(), () => {
   });
 
   it('a link waits through Sign-in, the lock and Blocked, and shows only what one may see', async () => {
-    const company = await inro.addCompany();
+    const company = await addDirectory(inro);
     const [emi, ken, aya] = await Promise.all(['Emi Kondo', 'Ken', 'Aya'].map((name) => company.addPerson(name)));
     const linkTo = async (title, ...members) =>
       `/chat/${(await ken.post('/rooms', { title, memberIds: members.map(({ id }) => id) })).body.id}`;
@@ -110,6 +112,11 @@ describe('getting around', needsChromium(), () => {
     await setPhone(page, { screenLock: 'accepts' });
     await button(page, 'Unlock').click();
     await see(page, 'Budget');
+
+    await tapLink(page, `/directory/${(await company.personNamed('Zoë')).id}`);
+    await see(page, 'zoe@hinode.example');
+    await tapLink(page, `/file/${(await upload(emi, 'Minutes.txt', 'Agreed.')).body.id}`);
+    await see(page, 'Minutes.txt');
 
     await tapLink(page, await linkTo('Redundancies', aya));
     await see(page, 'Not found');

@@ -9,8 +9,8 @@ export function LoginsSection({ appWindow }) {
     <section>
       <h2>Sample logins</h2>
       <p>
-        A name fills in Sign-in. Every password is <code>{SAMPLE_PASSWORD}</code>, for single sign-on too. Another tab
-        is another phone.
+        A name fills in Sign-in. Every password is <code style={{ whiteSpace: 'nowrap' }}>{SAMPLE_PASSWORD}</code>, for
+        single sign-on too. Another tab is another phone.
       </p>
       {Object.values(sampleCompanies).map(({ code, name, people }) => (
         <Fragment key={code}>

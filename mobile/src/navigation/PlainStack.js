@@ -1,5 +1,5 @@
 import { Stack } from 'expo-router';
 
-export const STACK_OPTIONS = { headerShown: false };
+const STACK_OPTIONS = { headerShown: false };
 
 export const PlainStack = ({ screenLayout }) => <Stack screenOptions={STACK_OPTIONS} screenLayout={screenLayout} />;

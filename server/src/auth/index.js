@@ -1,5 +1,5 @@
 export { issueToken, listDevices, revokeDevices } from './devices.js';
-export { checkToken, endSession, findSessions, startSession } from './sessions.js';
+export { checkToken, findSessions, startSession } from './sessions.js';
 export { limitRequests } from './signInLimits.js';
 export { companyAllowing } from './signInMethods.js';
 export { changeUser, disableUser } from './userChanges.js';

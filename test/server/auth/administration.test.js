@@ -3,6 +3,7 @@ import { after, before, describe, it } from 'node:test';
 import { disableUser } from '../../../server/src/auth/index.js';
 import { httpClient, outcome } from '../../helpers/http.js';
 import { startInro } from '../../helpers/inro.js';
+import { openSocket } from '../../helpers/socket.js';
 
 let inro;
 before(async () => (inro = await startInro()));
@@ -101,6 +102,23 @@ describe('the last administrator', () => {
 });
 
 describe('devices', () => {
+  it('lose their token and socket on every process when revoked, disabled or given a new password', async () => {
+    const { admin, addPerson } = await companyOfTwo();
+    const elsewhere = await inro.addServer();
+    for (const cutOff of [
+      (path) => admin.delete(`${path}/sessions`),
+      (path) => admin.patch(path, { disabled: true }),
+      (path) => admin.patch(path, { password: 'set by Sora' }),
+    ]) {
+      const person = await addPerson();
+      const socket = await openSocket(elsewhere, person);
+      await cutOff(`/admin/users/${person.id}`);
+      assert.equal((await socket.next('error')).code, 'unauthorized');
+      await socket.closed;
+      assert.equal(outcome(await httpClient(elsewhere.url, person.token).get('/policy')), '401 unauthorized');
+    }
+  });
+
   it('are listed by name and revoked singly, by their owner or an administrator', async () => {
     const { admin, emi } = await companyOfTwo();
     const signInOn = async (name) =>

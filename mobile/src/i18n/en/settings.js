@@ -4,6 +4,7 @@ export const settings = {
   signOutTitle: 'Sign out of Inro?',
   signOutHint: 'Your work is cleared from this phone, and stays with your company.',
   gestureMode: {
+    title: 'Gesture menu',
     full: 'Full',
     fullHint: 'Every place, in two arcs',
     simple: 'Simple',

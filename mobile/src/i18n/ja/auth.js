@@ -1,5 +1,5 @@
 export const auth = {
-  promise: '仕事のすべてを、端末に何も残さずに。',
+  promise: '仕事のデータを端末に残さない。',
   linkWaiting: 'サインインするとリンクを開きます。',
   company: {
     hint: '会社から案内されたコードを入力してください。',

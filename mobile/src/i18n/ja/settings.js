@@ -4,6 +4,7 @@ export const settings = {
   signOutTitle: 'サインアウトしますか？',
   signOutHint: '仕事のデータはこの端末から消去されます。会社側のデータは残ります。',
   gestureMode: {
+    title: 'ジェスチャー',
     full: 'フル',
     fullHint: 'すべての機能を2段で表示',
     simple: 'シンプル',

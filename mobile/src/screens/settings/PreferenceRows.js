@@ -40,7 +40,7 @@ export function GestureModeRow() {
     <ChoiceRow
       icon="gesture-swipe"
       tint="blue"
-      title={t('shell.menu.title')}
+      title={t('settings.gestureMode.title')}
       choices={choices}
       value={useLocalPrefs((prefs) => prefs.gestureMode)}
       onChoose={(gestureMode) => localPrefs.setState({ gestureMode })}

@@ -6,11 +6,9 @@ import { appendMessages } from './messagesSql.js';
 const BATCH_SIZE = 256;
 const BACKLOG = 8 * BATCH_SIZE;
 
-const isBadData = (error) => error.code?.startsWith('22');
-
 /**
  * Stores messages in batches: whatever arrives during one commit shares the next. No timer holds a message back, so
- * batches grow only with the load.
+ * batches grow only with the load. A draft must be storable before it comes here, or it would fail its neighbours.
  */
 export const groupCommitOf = perProcess((services) => {
   const { db, bus, clock } = services;
@@ -42,21 +40,24 @@ export const groupCommitOf = perProcess((services) => {
     for (const { draft, resolve } of batch) resolve(draft.position !== undefined);
   }
 
+  /** Gives the function that makes the outcome known. */
   async function commit(batch) {
     const createdAt = new Date(clock.now());
     try {
       const stored = await appendMessages(db, withoutRepeats(batch), createdAt, notice);
-      // Deferred, so that the database is already at work on the next batch while this one is delivered.
-      setImmediate(announce, batch, stored, createdAt);
+      return () => announce(batch, stored, createdAt);
     } catch (error) {
-      if (isBadData(error) && batch.length > 1) for (const entry of batch) await commit([entry]);
-      else batch.forEach(({ reject }) => reject(error));
+      return () => batch.forEach(({ reject }) => reject(error));
     }
   }
 
-  async function drain() {
-    while (queue.length > 0) await commit(queue.splice(0, BATCH_SIZE));
-    isCommitting = false;
+  async function commitNext() {
+    isCommitting = queue.length > 0;
+    if (!isCommitting) return;
+    const settle = await commit(queue.splice(0, BATCH_SIZE));
+    // In this order, so that the database works on the next batch while this one is delivered.
+    setImmediate(commitNext);
+    setImmediate(settle);
   }
 
   return {
@@ -65,7 +66,7 @@ export const groupCommitOf = perProcess((services) => {
     store: (draft) =>
       new Promise((resolve, reject) => {
         queue.push({ draft, resolve, reject });
-        if (!isCommitting) setImmediate(drain);
+        if (!isCommitting) setImmediate(commitNext);
         isCommitting = true;
       }),
   };

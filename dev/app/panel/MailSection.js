@@ -20,7 +20,7 @@ export function MailSection() {
           </small>
         </div>
       ))}
-      <p>Daniel has not connected his mail yet: sign in as him to try that.</p>
+      <p>Daniel starts without a mail account: sign in as him to connect one.</p>
     </section>
   );
 }

@@ -32,7 +32,7 @@ function AddressChip({ address, kind = 'plain', onRemove }) {
     <Touchable label={t('common.remove', { name: address })} onPress={onRemove} style={styles.chipTarget}>
       <View style={[styles.chip, { backgroundColor: colors[fill] }]}>
         {icon && <Icon name={icon} size={16} tone={tone} />}
-        <Text variant="caption" tone={tone} style={styles.address}>
+        <Text variant="caption" tone={tone} numberOfLines={1} ellipsizeMode="middle" style={styles.address}>
           {address}
         </Text>
         <Icon name="close" size={16} tone={tone} />
@@ -41,20 +41,9 @@ function AddressChip({ address, kind = 'plain', onRemove }) {
   );
 }
 
-function Suggestions({ q, chosen, onChoose }) {
+function useSuggestions(q, chosen) {
   const { data } = useApiQuery(['recipients'], fetchSuggestions, { q }, { enabled: q !== '' });
-  return data?.items
-    .filter(({ email }) => !chosen.includes(email.toLowerCase()))
-    .slice(0, MOST_SUGGESTIONS)
-    .map(({ name, email }) => (
-      <Row
-        key={email}
-        leading={<Avatar name={name || email} size={34} />}
-        title={name}
-        subtitle={email}
-        onPress={() => onChoose(email)}
-      />
-    ));
+  return (data?.items ?? []).filter(({ email }) => !chosen.includes(email.toLowerCase())).slice(0, MOST_SUGGESTIONS);
 }
 
 /**
@@ -66,6 +55,7 @@ export function RecipientsField({ label, value, onChange, error, kindOf, bare, t
   const styles = useStyles();
   const input = useRef(null);
   const { q, field } = useSearch();
+  const suggestions = useSuggestions(field.value && q, value);
   const chips = value.slice(0, Math.max(0, value.length - addressesIn(field.value).length));
 
   function settle(text) {
@@ -109,6 +99,8 @@ export function RecipientsField({ label, value, onChange, error, kindOf, bare, t
             value={field.value}
             onChangeText={type}
             onSubmitEditing={settleIfComplete}
+            // The focus may be leaving for one of the suggestions.
+            onBlur={() => suggestions.length === 0 && settleIfComplete()}
             style={[styles.input, field.value !== '' && styles.typing]}
           />
         </View>
@@ -119,7 +111,15 @@ export function RecipientsField({ label, value, onChange, error, kindOf, bare, t
           <FieldError>{error}</FieldError>
         </View>
       ) : null}
-      {field.value !== '' && <Suggestions q={q} chosen={value} onChoose={settle} />}
+      {suggestions.map(({ name, email }) => (
+        <Row
+          key={email}
+          leading={<Avatar name={name || email} size={34} />}
+          title={name}
+          subtitle={email}
+          onPress={() => settle(email)}
+        />
+      ))}
     </View>
   );
 }
@@ -136,7 +136,7 @@ const useStyles = makeStyles(({ colors, radius, size }) => ({
   label: { minWidth: 50, paddingLeft: 14, paddingRight: 8, minHeight: size.touch, justifyContent: 'center' },
   entries: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
   // Until something is typed, it takes only what the chips leave, so that no line stands empty.
-  input: { flexGrow: 1, flexBasis: 20, width: 20, minHeight: size.touch },
+  input: { flexGrow: 1, flexBasis: 8, width: 8, minHeight: size.touch },
   typing: { flexBasis: '60%' },
   error: { paddingHorizontal: 14, paddingBottom: 8 },
   chipTarget: { maxWidth: '92%', minHeight: size.touch, justifyContent: 'center' },
@@ -148,5 +148,5 @@ const useStyles = makeStyles(({ colors, radius, size }) => ({
     paddingVertical: 6,
     borderRadius: radius.control,
   },
-  address: { flexShrink: 1 },
+  address: { flexShrink: 1, minWidth: 0 },
 }));

@@ -4,7 +4,7 @@ const WORDS = {
   en: {
     title: 'Connect your account',
     purpose: (system, person) =>
-      `Inro will use this account at ${system} for ${person}. It is never kept on your phone.`,
+      `Inro will sign in to ${system} for ${person}. The account is never kept on your phone.`,
     username: 'User name',
     password: 'Password',
     connect: 'Connect',
@@ -54,7 +54,7 @@ function contentOf(words, { link: { actor, connector }, consentUrl, username = a
   const alert = fault && markup`<p role="alert">${words.faults[fault] ?? words.expired}</p>`;
   const consent =
     consentUrl && markup`<a class="button" href="${consentUrl}">${words.consent(new URL(consentUrl).hostname)}</a>`;
-  return markup`<p>${words.purpose(system, `${actor.user.displayName} (${actor.user.email})`)}</p>
+  return markup`<p>${words.purpose(system, actor.user.displayName)}</p>
     ${connector.oauth ? [alert, consent] : passwordForm(words, username, alert)}`;
 }
 

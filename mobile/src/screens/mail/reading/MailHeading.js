@@ -42,7 +42,10 @@ export function Correspondents({ mail }) {
   const format = useFormat();
   const [unfolded, setUnfolded] = useState(false);
   const name = mail.fromName || mail.from || t('mail.noSender');
-  const fields = ['to', 'cc', 'bcc', 'replyTo'].filter((field) => mail[field].length > 0);
+  const repliesGoElsewhere = mail.replyTo.some((address) => address !== mail.from);
+  const fields = ['to', 'cc', 'bcc', ...(repliesGoElsewhere ? ['replyTo'] : [])].filter(
+    (field) => mail[field].length > 0,
+  );
   const count = new Set([...mail.to, ...mail.cc, ...mail.bcc]).size;
   return (
     <>

@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { PassThrough, Readable } from 'node:stream';
 import { buffer, text } from 'node:stream/consumers';
 import { describe, it } from 'node:test';
-import { brotliCompressSync, gunzipSync, gzipSync } from 'node:zlib';
+import { brotliCompressSync, brotliDecompressSync, gunzipSync, gzipSync } from 'node:zlib';
 import fc from 'fast-check';
 import { createOriginSwap } from '../../../server/src/browser/gateway/originSwap.js';
 import { rewritingInto } from '../../../server/src/browser/gateway/rewrite.js';
@@ -70,9 +70,14 @@ describe('pages through the gateway', () => {
         encode(linkTo(wiki)),
       );
       assert.deepEqual((await ask('/')).bytes, expected);
-      const { bytes, headers } = await ask('/', { headers: { 'accept-encoding': 'gzip, br' } });
+      const { bytes, headers } = await ask('/', { headers: { 'accept-encoding': 'gzip, br;q=0' } });
       assert.deepEqual([gunzipSync(bytes), headers['cache-control']], [expected, 'no-store']);
     }
+
+    const repeated = (bytes) => Buffer.concat(Array(50_000).fill(bytes));
+    crm.pages['/'] = answerWith({ ...HTML, 'content-encoding': 'gzip' }, gzipSync(repeated(linkTo(wiki))));
+    const large = await ask('/', { headers: { 'accept-encoding': 'gzip, br' } });
+    assert.ok(brotliDecompressSync(large.bytes).equals(repeated(expected)));
   });
 
   it('give the app its real addresses back, in headers, queries and saved forms', async () => {

@@ -2,11 +2,10 @@ import { PassThrough } from 'node:stream';
 import { CLIPBOARD_GUARD } from '@inro/rules/pageScripts.js';
 import { Problem } from '../../platform/problem.js';
 import { addedScripts, answerFailure, editPageHeaders } from '../pages.js';
-import { answerHeaders } from './answerHeaders.js';
+import { answerHeaders, isRedirect } from './answerHeaders.js';
 import { adaptPolicy, confiningPolicy } from './csp.js';
 import { isDownload, refuseDownload } from './downloads.js';
-import { compressingInto, decodingInto } from './encoding.js';
-import { acceptsGzip } from './request.js';
+import { decodingInto, encodingInto, encodingsFor } from './encoding.js';
 import { rewritingInto } from './rewrite.js';
 
 const HTML = /^(text\/html|application\/xhtml\+xml)$/;
@@ -37,7 +36,8 @@ function startAnswer(exchange, res, status, upstream, cookies) {
   }
   if (cookies?.length > 0) res.setHeader('set-cookie', cookies);
   const hasBody = req.method !== 'HEAD' && status !== 204 && status !== 304 && upstream['content-length'] !== '0';
-  if (hasBody && isDownload(req, type, upstream)) return refuseDownload(exchange, res, type, upstream);
+  if (hasBody && !isRedirect(status, upstream) && isDownload(req, type, upstream))
+    return refuseDownload(exchange, res, type, upstream);
 
   let headers = answerHeaders(exchange, status, upstream);
   const destination = req.headers['sec-fetch-dest'];
@@ -48,12 +48,13 @@ function startAnswer(exchange, res, status, upstream, cookies) {
   if (isPage || WORKER_DESTINATIONS.includes(destination)) headers = pageHeaders(exchange, headers, scripts);
   if (!hasBody || status === 206 || !WITH_LINKS.test(type)) return res.writeHead(status, headers);
 
-  const { 'content-length': _length, 'content-encoding': encoding, ...rewritten } = headers;
-  const compresses = acceptsGzip(req);
-  if (compresses) rewritten['content-encoding'] = 'gzip';
+  const { 'content-length': _length, 'content-encoding': received, ...rewritten } = headers;
+  const [encoding] = encodingsFor(req);
+  if (encoding) rewritten['content-encoding'] = encoding;
   res.writeHead(status, rewritten);
-  const rewriter = rewritingInto(compresses ? compressingInto(res) : res, { sites, isHtml, scripts });
-  return decodingInto(rewriter, encoding, () => res.destroy());
+  const breakOff = () => res.destroy();
+  const rewriter = rewritingInto(encodingInto(res, encoding, breakOff), { sites, isHtml, scripts });
+  return decodingInto(rewriter, received, breakOff);
 }
 
 /** Starts the answer to the page, and gives the stream that takes the app's body. */

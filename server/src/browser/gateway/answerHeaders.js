@@ -15,6 +15,8 @@ const WITH_ADDRESSES = new Set(['location', 'content-location', 'refresh', 'link
 const percentEncodeBytes = (text) =>
   text.replace(/[\x80-\xff]/g, (byte) => `%${byte.charCodeAt(0).toString(16).toUpperCase()}`);
 
+export const isRedirect = (status, { location }) => Boolean(location) && [301, 302, 303, 307, 308].includes(status);
+
 function redirectTarget({ services, req, actor, sites, app }, location) {
   const url = parseUrl(percentEncodeBytes(location), app.origin + req.url);
   const staysInside =
@@ -32,7 +34,7 @@ export function answerHeaders(exchange, status, upstream) {
     if (WITH_ADDRESSES.has(name)) headers[name] = exchange.sites.toGateway(String(upstream[name]));
     else if (!DROPPED.has(name)) headers[name] = upstream[name];
   }
-  if (upstream.location && status >= 300 && status < 400) {
+  if (isRedirect(status, upstream)) {
     headers.location = redirectTarget(exchange, String(upstream.location));
   }
   headers['cache-control'] = 'no-store';

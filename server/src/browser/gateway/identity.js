@@ -1,6 +1,6 @@
 import { SECOND } from '@inro/rules/limits.js';
 import { SignJWT } from 'jose';
-import { findAccount } from '../../connectors/index.js';
+import { authorizationOf, findAccount } from '../../connectors/index.js';
 import { Problem } from '../../platform/problem.js';
 import { claimsOf, issuerOf, signingKeyOf } from '../keys.js';
 
@@ -38,7 +38,7 @@ const IDENTITIES = {
   async basic({ services, actor, app }) {
     const account = await findAccount(services, actor, app);
     if (!account) throw new Problem('connector_not_connected', { connectorId: app.id });
-    return `Basic ${Buffer.from(`${account.username}:${account.password}`).toString('base64')}`;
+    return authorizationOf(account);
   },
 };
 

@@ -1,5 +1,6 @@
 import { buffer } from 'node:stream/consumers';
 import { limits } from '@inro/rules/limits.js';
+import { encodingsFor } from './encoding.js';
 import { identityFor, identityHeaderOf } from './identity.js';
 
 const TRANSPORT =
@@ -23,14 +24,12 @@ function pageHeaders({ req, sites, app }) {
   return headers;
 }
 
-export const acceptsGzip = (req) => /\bgzip\b(?!;\s*q=0(?!\.\d*[1-9]))/.test(req.headers['accept-encoding']);
-
 /** What undici sends to the app: the page's request with real addresses, the jar's cookies and the sign-on. */
 export async function upstreamRequest(exchange) {
   const { req, sites, app, jar } = exchange;
   const path = sites.toReal(req.url);
   const headers = pageHeaders(exchange);
-  headers['accept-encoding'] = acceptsGzip(req) ? 'gzip' : 'identity';
+  headers['accept-encoding'] = encodingsFor(req).includes('gzip') ? 'gzip' : 'identity';
   headers.cookie = jar.cookieHeader(path, req.headers.cookie);
   const identity = await identityFor(exchange);
   if (identity) headers[identityHeaderOf(app)] = identity;

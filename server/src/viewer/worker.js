@@ -7,6 +7,8 @@ import { claimJob, markAlive } from './sql.js';
 
 // A file that takes its server down must not do so for ever.
 const MAX_ATTEMPTS = 3;
+// A sandbox also dies when a service manager stops all of the server's processes at once.
+const WORTH_ANOTHER_ATTEMPT = ['interrupted', 'crashed'];
 
 async function render(services, { id }) {
   const { db, clock, log } = services;
@@ -20,7 +22,7 @@ async function render(services, { id }) {
     await report(job.attempts > MAX_ATTEMPTS ? failure('crashed') : await convert(services, job, report));
   } catch (error) {
     const { code, reason = code } = toProblem(error, log);
-    await (reason === 'interrupted' ? queueAgain(services, job) : report(failure(reason)));
+    await (WORTH_ANOTHER_ATTEMPT.includes(reason) ? queueAgain(services, job) : report(failure(reason)));
   } finally {
     clearInterval(heartbeat);
   }

@@ -75,6 +75,12 @@ export const spendTry = (db, { userId, fingerprint }, { allowed, now, expiresAt 
     [userId, fingerprint, allowed, now, expiresAt],
   );
 
+export const refundTry = (db, { userId, fingerprint }) =>
+  db.query('UPDATE password_tries SET used = used - 1 WHERE user_id = $1 AND fingerprint = $2 AND used > 0', [
+    userId,
+    fingerprint,
+  ]);
+
 export const deleteTries = (db, { userId, fingerprint }) =>
   db.query('DELETE FROM password_tries WHERE user_id = $1 AND fingerprint = $2', [userId, fingerprint]);
 

@@ -3,7 +3,7 @@ import { runTasks } from '../platform/jobs.js';
 import { closeSandboxes, prepareSpares } from '../sandbox/index.js';
 import { convert } from './conversion.js';
 import { announce, changeJob, failure, queueAgain, SILENT_IS_DEAD_MS } from './jobs.js';
-import { claimJob, markAlive } from './sql.js';
+import { claimJob, markAlive, refundTry } from './sql.js';
 
 // A file that takes its server down must not do so for ever.
 const MAX_ATTEMPTS = 3;
@@ -22,7 +22,10 @@ async function render(services, { id }) {
     await report(job.attempts > MAX_ATTEMPTS ? failure('crashed') : await convert(services, job, report));
   } catch (error) {
     const { code, reason = code } = toProblem(error, log);
-    await (WORTH_ANOTHER_ATTEMPT.includes(reason) ? queueAgain(services, job) : report(failure(reason)));
+    if (WORTH_ANOTHER_ATTEMPT.includes(reason)) return void (await queueAgain(services, job));
+    // The password was not found wrong, so it must not count towards a lock-out.
+    if (job.sealedPassword) await refundTry(db, job);
+    await report(failure(reason));
   } finally {
     clearInterval(heartbeat);
   }

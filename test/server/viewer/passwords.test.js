@@ -3,6 +3,7 @@ import { after, before, test } from 'node:test';
 import { passwordTries } from '@inro/rules/files.js';
 import { pdfDocument } from '../../../dev/documents/pdf.js';
 import { range } from '../../../dev/documents/words.js';
+import { destroyCopy } from '../../../server/src/files/index.js';
 import { newId } from '../../../server/src/platform/ids.js';
 import { outcome } from '../../helpers/http.js';
 import { lookAtPage, render, startConvertingInro, stateOf, unlock, uploadAndRender } from '../../helpers/viewer.js';
@@ -57,6 +58,13 @@ test('jobs opened side by side share the three tries', async () => {
   while (others.length < 3) others.push(await render(emi, first.fileId));
   await Promise.all(range(3).map((index) => unlock(emi, others[index], 'wrong')));
   assert.equal(stateOf(await unlock(emi, first, password)), 'failed too_many_attempts');
+});
+
+test('a password that could not be checked costs no try', async () => {
+  const [emi, job] = await prompted();
+  await destroyCopy(inro.services.db, job.fileId);
+  assert.equal(stateOf(await unlock(emi, job, password)), 'failed not_found');
+  assert.equal(stateOf(await uploadAndRender(emi, 'Terms.pdf', locked)), 'needsPassword 3');
 });
 
 test('a PDF with only an owner’s password opens without a prompt', async () => {

@@ -71,6 +71,8 @@ describe('usage hours and the contract', needsChromium(), () => {
     await button(page, 'Retry').click();
     await see(page, HOME);
 
+    await company.setPolicy({ usageWindows: [{ weekday: 1, start: '09:00', end: '17:00' }] });
+    await see(page, 'Open until 00:00');
     await company.setPolicy({ closedDates: ['2030-01-07'] });
     await see(page, 'on Sunday 13 January at 16:00');
   });

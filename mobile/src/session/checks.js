@@ -53,7 +53,7 @@ export function createChecks({ device, store, http, idleLock, reachability }, ou
     const overtaken = policy.version < known.policy?.version;
     if (appCheck?.failed && !overtaken) return outcomes.failAppCheck(appCheck);
     store.setState({
-      hours,
+      hours: overtaken ? known.hours : hours,
       policy: policy.version <= known.policy?.version ? known.policy : policy,
       tenant: replaceEqualDeep(known.tenant, tenant),
       // A preference saved while this answer travelled is newer than it.
@@ -111,12 +111,14 @@ export function createChecks({ device, store, http, idleLock, reachability }, ou
     dropPending,
 
     /** Takes a `policy` event from the socket. One that does not follow from the version in memory is fetched whole. */
-    async onPolicyEvent({ since, changed }) {
+    async onPolicyEvent({ since, changed, hours }) {
       const { policy } = store.getState();
       if (!changed || policy?.version !== since) return recheck();
-      store.setState({ policy: { ...policy, ...changed } });
+      store.setState({ policy: { ...policy, ...changed }, ...(hours && { hours: readHours(hours, device.clock) }) });
       enforce();
       await enforceAppList();
+      // Extra time moves the hours within one version, so an answer on its way could not be told to be older.
+      if (hours && pending > 0) await recheck();
     },
 
     async onBackground() {

@@ -31,5 +31,5 @@ function companyAt(services, tenantId, version) {
 /** Adds what the gate judges by to `{session, user}`. `tenant` and `policy` are shared: do not change them. */
 export async function actorOf(services, { session, user }) {
   const { tenant, policy, extraTime } = await companyAt(services, user.tenantId, session.accessVersion);
-  return { session, user, tenant, policy, extraTimeUntil: extraTime.get(user.id) };
+  return { session, user, tenant, policy, extraTimeUntil: extraTime.get(user.id), judgedAt: services.clock.now() };
 }

@@ -1,26 +1,28 @@
 import { isDeepStrictEqual } from 'node:util';
+import { describeHours } from './hours.js';
 
 const HOURS_FIELDS = ['usageWindows', 'timezone', 'closedDates'];
 
 // Thousands of sockets go from the same policy to the same policy, so the last step to each is remembered.
 const lastSteps = new WeakMap();
 
-function describeStep(before, after) {
-  const event = { type: 'policy', version: after.version };
-  const entries = Object.entries(after).filter(([field, value]) => !isDeepStrictEqual(value, before[field]));
-  if (entries.some(([field]) => HOURS_FIELDS.includes(field))) return event;
-  return { ...event, since: before.version, changed: Object.fromEntries(entries) };
+function stepBetween(before, after) {
+  if (lastSteps.get(after)?.since !== before.version) {
+    const entries = Object.entries(after).filter(([field, value]) => !isDeepStrictEqual(value, before[field]));
+    lastSteps.set(after, { since: before.version, changed: Object.fromEntries(entries) });
+  }
+  return lastSteps.get(after);
 }
 
 /**
  * What to tell an open app after a recheck, or null. The event carries the fields `changed` `since` the version that
- * the app had, so that a whole company need not fetch the policy at once. New hours are personal, and must be fetched.
+ * the app had, and the person's `hours` if those moved, so that a whole company need not fetch the policy at once.
  */
-export function policyEventFor({ policy, extraTimeUntil }, previous) {
-  if (extraTimeUntil !== previous.extraTimeUntil) return { type: 'policy', version: policy.version };
-  if (policy.version === previous.policy.version) return null;
-  if (lastSteps.get(policy)?.since !== previous.policy.version) {
-    lastSteps.set(policy, { since: previous.policy.version, event: describeStep(previous.policy, policy) });
-  }
-  return lastSteps.get(policy).event;
+export function policyEventFor(actor, previous) {
+  const { version } = actor.policy;
+  const extraTimeMoved = actor.extraTimeUntil !== previous.extraTimeUntil;
+  if (version === previous.policy.version && !extraTimeMoved) return null;
+  const step = stepBetween(previous.policy, actor.policy);
+  const hoursMoved = extraTimeMoved || HOURS_FIELDS.some((field) => field in step.changed);
+  return { type: 'policy', version, ...step, ...(hoursMoved && { hours: describeHours(actor) }) };
 }

@@ -1,20 +1,14 @@
-import { zoneOffsetMs } from '@inro/rules/openPeriods.js';
 import { selectCheckIn, upsertCheckIn } from './checkInsSql.js';
-import { periodsOf } from './hours.js';
+import { describeHours } from './hours.js';
 
 const LONG_AGO = new Date(0);
 
-const inDates = ({ start, end }) => ({ start: new Date(start), end: new Date(end) });
-
 // It names the person and the company too, so that a cold start takes one request.
-function describe(actor, now, idleMs) {
-  const { policy, user, tenant, extraTimeUntil } = actor;
+function describe(actor, idleMs) {
+  const { policy, user, tenant } = actor;
   return {
     ...policy,
-    serverTime: new Date(now),
-    zoneOffsetMs: zoneOffsetMs(policy.timezone, now),
-    openPeriods: periodsOf(actor, now)?.map(inDates) ?? null,
-    extraTimeUntil: now < extraTimeUntil ? new Date(extraTimeUntil) : null,
+    ...describeHours(actor),
     idleMs,
     user,
     tenant: { id: tenant.id, code: tenant.code, name: tenant.name, region: tenant.region },
@@ -25,13 +19,13 @@ function describe(actor, now, idleMs) {
 export async function standingOf({ db, clock }, actor) {
   const checkedInAt = await selectCheckIn(db, actor.session.id);
   const now = clock.now();
-  return describe(actor, now, Math.max(0, now - (checkedInAt ?? now)));
+  return describe(actor, Math.max(0, now - (checkedInAt ?? now)));
 }
 
 /** Notes that the app is open in front of its owner. No other request counts, so a call cannot put off the lock. */
 export async function checkIn({ db, clock }, actor) {
   await upsertCheckIn(db, actor.session.id, new Date(clock.now()));
-  return describe(actor, clock.now(), 0);
+  return describe(actor, 0);
 }
 
 /** Keeps a locked app locked through a restart, whatever the idle limit becomes. */

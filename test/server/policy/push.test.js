@@ -1,5 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, before, describe, it } from 'node:test';
+import { DAY } from '@inro/rules/limits.js';
+import { wallDate } from '@inro/rules/usageHours.js';
 import { admitToken } from '../../../server/src/gate/index.js';
 import { setContractActive } from '../../../server/src/tenants/index.js';
 import { startInro } from '../../helpers/inro.js';
@@ -29,14 +31,16 @@ describe('a change and other server processes', () => {
     assert.deepEqual(stranger.events, [{ type: 'ready' }, { type: 'error', code: 'contract_inactive' }]);
   });
 
-  it('carries the changed fields, unless the hours are among them', async () => {
+  it('carries the changed fields, and the hours when those move', async () => {
     const company = await inro.addCompany();
     const socket = await openSocket(second, await company.addPerson());
     await company.setPolicy({ copyPasteAllowed: true });
     const changed = { version: 2, copyPasteAllowed: true };
     assert.deepEqual(await socket.next('policy'), { type: 'policy', version: 2, since: 1, changed });
-    await company.setPolicy({ timezone: 'Asia/Tokyo' });
-    assert.deepEqual(await socket.next('policy'), { type: 'policy', version: 3 });
+    await company.setPolicy({ timezone: 'Asia/Tokyo', closedDates: [wallDate(Date.now() + 3 * DAY)] });
+    const { hours } = await socket.next('policy');
+    assert.equal(hours.openPeriods.length, 2);
+    assert.match(hours.openPeriods[0].end, /T15:00:00/);
   });
 
   it('admits with one query, and is never stale even in a process that hears nothing', async () => {

@@ -81,6 +81,9 @@ describe('calendar', needsChromium(), () => {
     await see(page, 'The end must not be before the start.');
     await field(page, 'Title').fill('Planning');
     await pick(page, 'End time', '11:30');
+    await page.getByRole('switch').click();
+    await seeNo(page, '11:30');
+    await page.getByRole('switch').click();
     await page.getByRole('button', { name: /^Repeat/ }).click();
     await page.getByRole('radio', { name: 'Every week', exact: true }).click();
     await field(page, 'Attendees').fill('lena');

@@ -12,7 +12,7 @@ const event = (...lines) => vevent('UID:one', 'SUMMARY:Meeting', ...lines);
 const tokyo = (name, time) => `${name};TZID=Asia/Tokyo:202703${time}00`;
 
 /** Each is `[what, components, the starts in March 2027]`. */
-export const readingCases = [
+const readingCases = [
   [
     'Mondays at 08:00 in Tokyo stay on Monday there',
     [event(tokyo('DTSTART', '08T0800'), 'DURATION:PT1H', 'RRULE:FREQ=WEEKLY;BYDAY=MO;COUNT=3')],

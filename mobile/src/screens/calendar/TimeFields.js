@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -10,7 +11,7 @@ import { Text } from '../../components/Text.js';
 import { Touchable } from '../../components/Touchable.js';
 import { useFormat } from '../../i18n/useFormat.js';
 import { makeStyles } from '../../theme/index.js';
-import { shownTimes, withAllDay, withEnd, withStart } from './formTimes.js';
+import { asAllDay, asTimed, shownTimes, withEnd, withStart } from './formTimes.js';
 import { useDatePicker } from './useDatePicker.js';
 
 const CHANGES = { start: withStart, end: withEnd };
@@ -23,6 +24,7 @@ export function TimeFields({ form }) {
   const { control, getValues, setValue, trigger } = form;
   const [allDay, start, end] = useWatch({ control, name: ['allDay', 'start', 'end'] });
   const { errors } = useFormState({ control });
+  const [lastTimed, setLastTimed] = useState(null);
   const times = { allDay, start, end };
 
   function setTimes(changed) {
@@ -30,6 +32,11 @@ export function TimeFields({ form }) {
     const firstDay = plainDate(shownTimes(changed).start);
     if (getValues('repeatUntil') && getValues('repeatUntil') < firstDay) setValue('repeatUntil', firstDay);
     trigger(['start', 'end']);
+  }
+
+  function setAllDay(on) {
+    if (on) setLastTimed(times);
+    setTimes(on ? asAllDay(times) : asTimed(times, lastTimed));
   }
 
   function pill(name, mode) {
@@ -60,13 +67,7 @@ export function TimeFields({ form }) {
       <Card>
         <Row
           title={t('calendar.allDay')}
-          trailing={
-            <Switch
-              aria-label={t('calendar.allDay')}
-              value={allDay}
-              onValueChange={(on) => setTimes(withAllDay(times, on))}
-            />
-          }
+          trailing={<Switch aria-label={t('calendar.allDay')} value={allDay} onValueChange={setAllDay} />}
         />
         {Object.keys(CHANGES).map((name) => (
           <Row key={name} style={styles.row}>

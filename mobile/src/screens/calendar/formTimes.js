@@ -34,8 +34,15 @@ export function withStart(times, date) {
 
 export const withEnd = (times, date) => heldTimes(times.allDay, shownTimes(times).start, date);
 
-export function withAllDay(times, allDay) {
+export function asAllDay(times) {
   const { start, end } = shownTimes(times);
-  if (allDay) return heldTimes(true, start, Math.max(start, end - 1));
+  return heldTimes(true, start, Math.max(start, end - 1));
+}
+
+/** The `earlier` hours come back if the days are still theirs. */
+export function asTimed(times, earlier) {
+  const days = earlier && asAllDay(earlier);
+  if (days?.start === times.start && days.end === times.end) return earlier;
+  const { start, end } = shownTimes(times);
   return heldTimes(false, setHours(start, MORNING), setHours(end, MORNING + 1));
 }

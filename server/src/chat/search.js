@@ -6,7 +6,7 @@ import { found } from '../platform/problem.js';
 import { gramsOfTerm } from './grams.js';
 import { withTitles } from './rooms.js';
 import { selectOwnRoom, selectRoomNames } from './roomsSql.js';
-import { selectMatches } from './searchSql.js';
+import { planForSearch, selectMatches } from './searchSql.js';
 import { toMessage } from './shapes.js';
 
 const FIRST_BLOCKS = 64;
@@ -15,9 +15,10 @@ const MOST_GRAMS = 24;
 const FROM_THE_NEWEST = ['infinity', '', 0];
 
 /** A common word fills its page from the newest few blocks, so the search looks further back only as it must. */
-async function findNewest(db, criteria) {
+async function findNewest(tx, criteria) {
+  await planForSearch(tx);
   for (let blockCount = FIRST_BLOCKS; ; blockCount *= WIDENING) {
-    const { rows, horizon } = await selectMatches(db, { ...criteria, blockCount });
+    const { rows, horizon } = await selectMatches(tx, { ...criteria, blockCount });
     if (!horizon || (rows.length === PAGE_FETCH && new Date(rows.at(-1).createdAt) > horizon)) return rows;
   }
 }
@@ -29,7 +30,8 @@ export async function searchMessages({ db }, actor, { q, roomId, cursor }) {
   const terms = searchTerms(q);
   const grams = terms.flatMap(gramsOfTerm).slice(0, MOST_GRAMS);
   const before = decodeCursor(cursor, z.tuple([instant, id, z.int32()])) ?? FROM_THE_NEWEST;
-  const rows = terms.length > 0 ? await findNewest(db, { userId, roomId, terms, grams, before }) : [];
+  const criteria = { userId, roomId, terms, grams, before };
+  const rows = terms.length > 0 ? await db.transaction((tx) => findNewest(tx, criteria)) : [];
 
   const roomIds = rows.map((row) => row.roomId);
   const rooms = await withTitles(db, actor, await selectRoomNames(db, userId, roomIds));

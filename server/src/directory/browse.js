@@ -11,9 +11,9 @@ function pageOf(items, cursor) {
 }
 
 /** Gives the number of admitted people in a node and all the units within it. */
-function headCounter({ tree, entries, admits }) {
+function headCounter({ tree, headPositions }) {
   const before = new Uint32Array(tree.nodes.length + 1);
-  for (const entry of entries) if (admits(entry)) before[entry.node.position + 1] += 1;
+  for (const position of headPositions) before[position + 1] += 1;
   for (let position = 1; position < before.length; position += 1) before[position] += before[position - 1];
   return (node) => before[node.end] - before[node.position];
 }
@@ -21,10 +21,10 @@ function headCounter({ tree, entries, admits }) {
 /** One level of the tree: a unit's sub-units that hold anyone, then its own people. `unit` is null at the top. */
 export async function listBranch(services, actor, { cursor, ...filter }) {
   const roster = await filteredRoster(services, actor, filter);
-  const { scope, entries, admits } = roster;
+  const { scope, unitMembers, admits } = roster;
   const headCountOf = headCounter(roster);
   const subUnits = scope.children.filter(headCountOf);
-  const members = entries.filter((entry) => entry.node === scope && admits(entry));
+  const members = unitMembers[scope.position].filter(admits);
   const { items, nextCursor } = pageOf(subUnits.concat(members), cursor);
 
   const nodes = items.filter((item) => item.unit);

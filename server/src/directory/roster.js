@@ -3,11 +3,28 @@ import { Problem } from '../platform/problem.js';
 import { perProcess } from '../platform/process.js';
 import { selectRosterEntries } from './peopleSql.js';
 import { AFTER_NAMES, toSearchable } from './searchText.js';
+import { createSieve } from './sieve.js';
 import { selectUnits } from './unitsSql.js';
 import { buildTree, isWithin, nameKey } from './unitTree.js';
 import { directoryVersion, readDirectory } from './versionSql.js';
 
 const MOST_PEOPLE_HELD = 1_000_000;
+
+const groupOf = (hasLeft, roleKey = '') => `${hasLeft} ${roleKey}`;
+
+/** For each status, alone and with each role, the unit position of everyone who has it. */
+function groupPositions(entries) {
+  const groups = new Map();
+  function add(group, position) {
+    if (groups.has(group)) groups.get(group).push(position);
+    else groups.set(group, [position]);
+  }
+  for (const { hasLeft, roleKey, node } of entries) {
+    add(groupOf(hasLeft), node.position);
+    if (roleKey) add(groupOf(hasLeft, roleKey), node.position);
+  }
+  return groups;
+}
 
 async function loadRoster(tx, tenantId, version) {
   const tree = buildTree(await selectUnits(tx, tenantId));
@@ -17,9 +34,19 @@ async function loadRoster(tx, tenantId, version) {
     const node = tree.byId.get(unitId);
     return { id, node, roleKey: roleKeys.get(title), hasLeft, sortKey, text, namesEnd: text.indexOf(AFTER_NAMES) };
   });
-  const unitTexts = tree.nodes.map(({ path }) => path.map(toSearchable).join(''));
-  const roleNames = new Map([...roleKeys].map(([title, key]) => [key, title]));
-  return { version, tree, entries, unitTexts, roleNames };
+  const unitMembers = tree.nodes.map(() => []);
+  for (const entry of entries) unitMembers[entry.node.position].push(entry);
+  return {
+    version,
+    tree,
+    entries,
+    unitMembers,
+    unitTexts: tree.nodes.map(({ path }) => path.map(toSearchable).join('')),
+    unitPositions: entries.map((entry) => entry.node.position),
+    groups: groupPositions(entries),
+    sieve: createSieve(entries.map((entry) => entry.text)),
+    roleNames: new Map([...roleKeys].map(([title, key]) => [key, title])),
+  };
 }
 
 const rostersOf = perProcess(
@@ -53,5 +80,5 @@ export async function filteredRoster(services, { tenant, user }, { unitId, role,
   const roleKey = role && nameKey(role);
   const admits = (entry) =>
     entry.hasLeft === wantsLeavers && isWithin(entry.node, scope) && (!roleKey || entry.roleKey === roleKey);
-  return { ...roster, scope, admits };
+  return { ...roster, scope, admits, headPositions: roster.groups.get(groupOf(wantsLeavers, roleKey)) ?? [] };
 }

@@ -29,6 +29,7 @@ const SAVED_AS = {
   'with codes formatted as amounts': EUROPEAN.replace('1001', '"1,001"')
     .replace('1002', '1002.0')
     .replace('2140', '2.140'),
+  'with an exponent that lost no digit': EUROPEAN.replace('1001', '1.001E+03'),
   'with a dash for nothing': EUROPEAN.replace(',,active', ',-,active'),
   'typed in full width': JAPANESE.replace(/[\d/]/g, (plain) => String.fromCharCode(plain.charCodeAt(0) + 0xfee0)),
   'with the extension in the number': JAPANESE.replace('03-1234-5678', '03ｰ1234ｰ5678 内線123').replace(',123,', ',,'),
@@ -57,8 +58,13 @@ describe('a staff list as people save it', () => {
   });
 
   it('refuses garbled names, and reads the encoding that it is told', async () => {
-    const file = iconv.encode('name,unit\n森 蓮,HR', 'cp932');
-    assert.match((await company.importFile(file, 'encoding=utf-8')).body.message, /^Row 2, column name: .* encoding/);
+    const file = iconv.encode('name,unit\n福田 直樹,HR', 'cp932');
+    for (const mistaken of ['utf-8', 'cp1252', 'cp1250']) {
+      assert.match(
+        (await company.importFile(file, `encoding=${mistaken}`)).body.message,
+        /^Row 2, column name: .* encoding/,
+      );
+    }
     await company.importFile(iconv.encode('name,unit\nИван Петров,HR', 'cp1251'), 'encoding=cp1251');
     assert.deepEqual(namesOf(await company.search({ q: 'иван' })), ['Иван Петров']);
   });

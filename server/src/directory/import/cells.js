@@ -12,9 +12,10 @@ const STATUSES = new Map(
 );
 
 const NOTHING = /^(?:[\p{Pd}ーｰ−]+|n\/a|null|none|なし|無し)$/iu;
-const GARBLED = /[\ufffd\p{Cc}‚ƒ†‡ˆ‰‹›˜]/u;
+const GARBLED = /[\ufffd\p{Cc}‚ƒ†‡ˆ‰‹›˜˛ˇ˘˙˝]/u;
+const GARBLED_NAME = /[Ÿ•¡¢¤¦¨¬¯±¶¸¼-¿÷]|[ŒŠŽ][^\p{L}.]|^[‘’“”–—]/u;
 const FORMULA_ERROR = /^#(?:N\/A|[A-Z/0]+[!?])$/;
-const ROUNDED_BY_SPREADSHEET = /^\d(?:[.,]\d+)?E\+\d+$/i;
+const WITH_EXPONENT = /^(\d)[.,](\d+)E\+(\d+)$/i;
 const FORMATTED_AS_AMOUNT = /^(\d+|\d{1,3}(?:[,. ]\d{3})+)(?:[.,]00?)?$/;
 const BETWEEN_NUMBERS = /[,;/、]| (?=\+)/;
 const LONG_ENOUGH_ALONE = /(?:\d\D*){9}/;
@@ -34,7 +35,9 @@ function checked(schema, cell) {
 /** Undoes what a spreadsheet does to digits that it takes for a quantity. */
 function asCode(cell) {
   const plain = cell.normalize('NFKC');
-  if (ROUNDED_BY_SPREADSHEET.test(plain)) throw refusal(cell, 'may have lost digits. Format the column as text');
+  const [, first, rest, exponent] = WITH_EXPONENT.exec(plain) ?? [];
+  if (exponent && rest.length === Number(exponent)) return first + rest;
+  if (exponent) throw refusal(cell, 'may have lost digits. Format the column as text');
   return /^nan$/i.test(plain) ? '' : (FORMATTED_AS_AMOUNT.exec(plain)?.[1].replace(/\D/g, '') ?? plain);
 }
 
@@ -83,7 +86,7 @@ export function readCell(field, raw, region) {
     .trim()
     .replace(/[^\S\u3000]+/g, (gap) => (gap.includes('\n') ? lineBreak : ' '))
     .replace(/^="(.*)"$/, '$1');
-  if (GARBLED.test(cell))
+  if (GARBLED.test(cell) || (field === 'name' && GARBLED_NAME.test(cell)))
     throw refusal(cell, "is garbled. Name the file's encoding, such as cp932, or save it as xlsx");
   if (FORMULA_ERROR.test(cell)) throw refusal(cell, 'is the error of a formula');
   const isRequired = REQUIRED_FIELDS.includes(field);

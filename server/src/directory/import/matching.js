@@ -28,7 +28,10 @@ export function placeInUnits(rows, units, tenantId) {
     }
     return ids.get(key);
   }
-  for (const { unitPath, changes } of rows) changes.unitId = unitPath.reduce(idOf, null);
+  for (const [unitPath, members] of groupBy(rows, (row) => row.unitPath)) {
+    const unitId = unitPath.reduce(idOf, null);
+    for (const { changes } of members) changes.unitId = unitId;
+  }
   return added;
 }
 

@@ -2,6 +2,18 @@ import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { CellFault, readCell } from './cells.js';
 
 const ROWS_AT_A_STRETCH = 500;
+const MOST_REMEMBERED = 20_000;
+
+/** Reads a column's cells. Units, titles and blanks repeat, and are read once. */
+function columnReader(field, { index }, region) {
+  const known = new Map();
+  return (cells) => {
+    const raw = cells[index] ?? '';
+    const value = known.get(raw) ?? readCell(field, raw, region);
+    if (known.size < MOST_REMEMBERED) known.set(raw, value);
+    return value;
+  };
+}
 
 function toChanges({ unit, ...fields }) {
   for (const field of ['phones', 'mobiles'].filter((name) => fields[name])) {
@@ -14,12 +26,13 @@ function toChanges({ unit, ...fields }) {
 
 /** Each row as `{number, unitPath, changes}`. A field whose column the file lacks is not among the changes. */
 export async function readRows({ columns, headings, rows }, region, faults) {
+  const readers = Object.keys(columns).map((field) => [field, columnReader(field, columns[field], region)]);
   const read = [];
   for (const { number, cells } of rows) {
     const fields = {};
-    for (const field in columns) {
+    for (const [field, readFrom] of readers) {
       try {
-        fields[field] = readCell(field, cells[columns[field].index] ?? '', region);
+        fields[field] = readFrom(cells);
       } catch (error) {
         if (!(error instanceof CellFault)) throw error;
         faults.add(number, field, error.message);

@@ -6,6 +6,7 @@ import { newId } from '../../server/src/platform/ids.js';
 import { createLog } from '../../server/src/platform/log.js';
 import { changePolicy } from '../../server/src/policy/index.js';
 import { createTenant } from '../../server/src/tenants/index.js';
+import { assertCleanLog } from './cleanLogs.js';
 import { httpClient } from './http.js';
 
 /** A company with a random code, whose connectors may reach this machine unless `privateNetworks` says otherwise. */
@@ -39,7 +40,10 @@ async function addCompany({ services, url }, { policy, ...fields } = {}) {
   };
 }
 
-/** The real server on a database of its own. `addServer` starts another on the same database and clock. */
+/**
+ * The real server on a database of its own. `addServer` starts another on the same database and clock.
+ * Stopping it checks that its log holds no token, password or content.
+ */
 export async function startInro({ environment, given } = {}) {
   const database = await createScratchDatabase();
   const clock = createMovableClock();
@@ -72,6 +76,7 @@ export async function startInro({ environment, given } = {}) {
     async stop() {
       await Promise.all(servers.map(({ stop }) => stop()));
       await database.drop();
+      assertCleanLog(logLines);
     },
   };
 }

@@ -1,3 +1,4 @@
+import punycode from 'punycode.js';
 import { z } from 'zod';
 
 const PATTERN = /^(\*\.)?([^\s/\\?#@*:[\]%]+|\[[\da-f:.]+\])(?::(\d{1,5}))?$/;
@@ -51,9 +52,11 @@ export const isAllowlisted = (patterns, url) =>
 
 /** The web address that someone means, with or without its scheme and in full-width letters too, or null. */
 export function parseTypedAddress(typed) {
-  const [, start, rest] = /^((?:[^/／]*[/／]{2})?[^/／?#]*[/／]?)(.*)$/s.exec(typed.trim());
+  const [, start, rest] = /^((?:[^/／?#]*[:：][/／]{2})?[^/／?#]*[/／]?)(.*)$/s.exec(typed.trim());
   // Only the host is folded: full-width letters in a path name another page.
-  const address = start.normalize('NFKC').replace(/。/g, '.') + rest;
+  const folded = start.normalize('NFKC').toLowerCase();
+  // The phone's URL parser does not encode international names by itself.
+  const address = folded.replace(/[^/:@]+/g, punycode.toASCII) + rest;
   const hasScheme = /^(tel|sms):|^[a-z][a-z\d+.-]*:(?!\d+([/?#]|$))/i.test(address);
   const url = parseUrl(hasScheme ? address : `https://${address}`);
   return isWebUrl(url) ? url : null;

@@ -57,6 +57,10 @@ describe('the secure browser', needsChromium(), () => {
     assert.equal(await field(page, 'Address').inputValue(), 'claims.hinode.example');
     await web.getByLabel('Purpose').fill('Taxi');
 
+    await pressBackButton(page);
+    await see(page, /Good \w+, Emi/);
+    await page.getByRole('button', { name: /^claims/ }).click();
+
     await tap('Pick');
     await see(page, 'Pop-up of Claim');
     await tap('Aya');

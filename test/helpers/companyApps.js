@@ -1,14 +1,16 @@
-import { execFile } from 'node:child_process';
 import { once } from 'node:events';
 import http from 'node:http';
 import https from 'node:https';
 import { buffer } from 'node:stream/consumers';
-import { promisify } from 'node:util';
+import { generate } from 'selfsigned';
 
 /** A key and a certificate that nobody trusts, in one PEM text. */
 export async function selfSignedPem() {
-  const command = 'req -x509 -newkey ec -pkeyopt ec_paramgen_curve:P-256 -nodes -keyout - -subj /CN=hinode.example';
-  return (await promisify(execFile)('openssl', command.split(' '))).stdout;
+  const made = await generate([{ name: 'commonName', value: 'hinode.example' }], {
+    keyType: 'ec',
+    algorithm: 'sha256',
+  });
+  return `${made.private}\n${made.cert}`;
 }
 
 /** A web site on this machine, as NAME.hinode.example. It keeps its `requests`, and `pages` answer by path. */

@@ -70,6 +70,7 @@ describe('a typed address', () => {
       'wiki.example.com:8443/a?b=c': 'https://wiki.example.com:8443/a?b=c',
       'ｈｔｔｐｓ：／／ｗｉｋｉ．ｅｘａｍｐｌｅ。ｃｏｍ／Ａ': 'https://wiki.example.com/%EF%BC%A1',
       'wiki.example.com/go?to=http://a.example': 'https://wiki.example.com/go?to=http://a.example',
+      '例え.example/Page': 'https://xn--r8jz45g.example/Page',
       'two words': undefined,
       'javascript:alert(1)': undefined,
       'intent://scan#Intent;end': undefined,

@@ -5,6 +5,8 @@ import { routeOfLink } from '@inro/rules/links.js';
 // A page makes these itself, with no network and no other app.
 const LOCAL_SCHEMES = ['about:', 'blob:', 'data:', 'javascript:'];
 
+export const isPermitted = (policy, { address }) => !address || Boolean(resolveSite(policy, new URL(address)));
+
 /** The address that people know for what a web view shows, or null for a blank page or a step of sign-on. */
 export function realAddressOf(sites, shown) {
   const url = parseUrl(shown);

@@ -46,6 +46,8 @@ export function createTabs() {
     return {
       tabs: [],
       activeId: null,
+      /** `{tabId, follow}`: how Back returns from that tab to the screen that opened it. */
+      wayBack: null,
       update,
       select: (activeId) => set({ activeId }),
       /** This and `openPopUp` give the name of the limit that stood in the way, or null. */

@@ -1,5 +1,5 @@
 import { limits } from '@inro/rules/limits.js';
-import { router } from 'expo-router';
+import { router, useNavigationContainerRef } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useToast } from '../components/Toast.js';
@@ -23,11 +23,14 @@ export function useLimitNotice() {
 export function useOpenTab() {
   const store = useTabsStore();
   const explainLimit = useLimitNotice();
+  const screens = useNavigationContainerRef();
   return (address, appId) => {
     const { tabs, open, select } = store.getState();
     const existing = appId && tabs.find((tab) => tab.appId === appId);
     if (existing) select(existing.id);
     else explainLimit(open(address, { appId }));
+    const cameFrom = screens.getRootState();
+    store.setState({ wayBack: { tabId: store.getState().activeId, follow: () => screens.resetRoot(cameFrom) } });
     if (router.canDismiss()) router.dismissAll();
     router.navigate('/browser');
   };

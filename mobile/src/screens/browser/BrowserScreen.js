@@ -1,17 +1,17 @@
-import { resolveSite } from '@inro/rules/companyApps.js';
-import { useFocusEffect, useNavigation } from 'expo-router';
-import { useCallback, useLayoutEffect, useRef, useState } from 'react';
+import { useNavigation } from 'expo-router';
+import { useLayoutEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { isPermitted } from '../../browser/navigation.js';
 import { useDownloadNotices } from '../../browser/useDownloadNotices.js';
 import { useFencedSites } from '../../browser/useFencedSites.js';
 import { useTabs } from '../../browser/useTabs.js';
 import { Header } from '../../components/Header.js';
 import { QueryView } from '../../components/QueryView.js';
 import { Screen } from '../../components/Screen.js';
-import { useDevice, usePolicy } from '../../session/context.js';
+import { usePolicy } from '../../session/context.js';
 import { makeStyles } from '../../theme/index.js';
 import { FailurePage } from './FailurePage.js';
 import { PageMenu } from './PageMenu.js';
@@ -20,28 +20,7 @@ import { PopUpStack } from './PopUpStack.js';
 import { StartPage } from './StartPage.js';
 import { TabsButton, TabSwitcher } from './TabSwitcher.js';
 import { Toolbar } from './Toolbar.js';
-
-const isPermitted = (policy, { address }) => !address || Boolean(resolveSite(policy, new URL(address)));
-
-/** Back leaves a failure, then goes through the page's history, then closes a pop-up or shows the start page. */
-function useBack(tab, view) {
-  const { browser } = useDevice();
-  const { update, close, select } = useTabs();
-  const policy = usePolicy();
-
-  const goBack = useCallback(() => {
-    const { id, failure, hasPage, canGoBack, parentId } = tab;
-    update(id, { failure: null });
-    if (!isPermitted(policy, tab)) close(id);
-    else if (failure && !failure.url && hasPage) return;
-    else if (canGoBack) view.current.goBack();
-    else if (parentId || failure) close(id);
-    else select(null);
-  }, [tab, view, policy, update, close, select]);
-
-  useFocusEffect(useCallback(() => tab && browser.takeBackButton(goBack), [tab, browser, goBack]));
-  return goBack;
-}
+import { useBack } from './useBack.js';
 
 export function BrowserScreen() {
   const { t } = useTranslation();

@@ -6,10 +6,11 @@ const { BROTLI_OPERATION_FLUSH, BROTLI_PARAM_LGWIN, BROTLI_PARAM_QUALITY, Z_SYNC
 
 // Up to this size, coding a body on the spot takes about a millisecond.
 const WHOLE_BYTES = 256 * 1024;
+const chunkSize = 64 * 1024;
 
 const decoder = (whole, stream) => ({
-  whole: (bytes) => whole(bytes, { maxOutputLength: WHOLE_BYTES }),
-  stream: () => stream({ chunkSize: 64 * 1024 }),
+  whole: (bytes) => whole(bytes, { chunkSize, maxOutputLength: WHOLE_BYTES }),
+  stream: () => stream({ chunkSize }),
 });
 
 const DECODERS = new Map([

@@ -4,6 +4,10 @@ const UNCLAIMED_MS = 5000;
 const parking = Object.assign(document.createElement('div'), { hidden: true });
 const opened = new Map();
 
+// The router steps back through the window's history as it leaves a screen, which would rewind the frames too.
+const traverse = history.go.bind(history);
+history.go = (steps) => window.frames.length === 0 && traverse(steps);
+
 export function createFrame() {
   const frame = Object.assign(document.createElement('iframe'), { name: crypto.randomUUID(), title: 'Web page' });
   frame.style.cssText = 'width: 100%; height: 100%; border: 0; background: white';

@@ -103,9 +103,10 @@ describe('the secure browser', needsChromium(), () => {
     await see(page, 'Links cannot open other apps');
     assert.equal(offList.requests.length, 0);
 
-    await web.getByLabel('Purpose').waitFor();
+    await web.getByLabel('Purpose').evaluate(() => window.open('').document.write('A printout'));
+    await seeTabs(page, 2);
     await company.setPolicy({ browserAllowlist: [] });
-    await see(page, `${claims.host} is not on your company’s list`);
+    await page.getByRole('heading', { name: 'Site not permitted' }).waitFor();
     await eventually(() => assert.equal(page.frames().length, 1));
     await eventually(async () =>
       assert.ok((await phoneState(page)).fence.every((source) => !source.includes('.web.'))),

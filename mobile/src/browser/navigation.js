@@ -1,11 +1,14 @@
 import { resolveSite, usesGateway } from '@inro/rules/companyApps.js';
 import { parseUrl, pathOf } from '@inro/rules/hosts.js';
 import { routeOfLink } from '@inro/rules/links.js';
+import { ancestorsOf } from './tabs.js';
 
 // A page makes these itself, with no network and no other app.
 const LOCAL_SCHEMES = ['about:', 'blob:', 'data:', 'javascript:'];
 
-export const isPermitted = (policy, { address }) => !address || Boolean(resolveSite(policy, new URL(address)));
+/** A pop-up may hold what its opener wrote, so it needs the opener's site to stay permitted too. */
+export const isPermitted = (policy, tabs, tab) =>
+  [tab, ...ancestorsOf(tabs, tab)].every(({ address }) => !address || resolveSite(policy, new URL(address)));
 
 /** The address that people know for what a web view shows, or null for a blank page or a step of sign-on. */
 export function realAddressOf(sites, shown) {

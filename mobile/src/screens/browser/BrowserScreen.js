@@ -42,7 +42,7 @@ export function BrowserScreen() {
   }, [navigation, isBrowsing]);
 
   const failure =
-    tab && (isPermitted(policy, tab) ? tab.failure : { reason: 'site_not_permitted', address: tab.address });
+    tab && (isPermitted(policy, tabs, tab) ? tab.failure : { reason: 'site_not_permitted', address: tab.address });
   const tabsButton = tabs.length > 0 && <TabsButton count={tabs.length} onPress={() => setSheet('tabs')} />;
   const header = tab ? (
     <Toolbar key={tab.id} tab={tab} failure={failure} view={view} onBack={goBack} onMenu={() => setSheet('menu')}>
@@ -68,7 +68,7 @@ export function BrowserScreen() {
         <View style={[styles.fill, { marginBottom: bottom }]}>
           {sites.data &&
             tabs
-              .filter((each) => isPermitted(policy, each))
+              .filter((each) => isPermitted(policy, tabs, each))
               .map((each) => (
                 <PageView
                   key={each.id}

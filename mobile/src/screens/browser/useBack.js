@@ -15,8 +15,8 @@ export function useBack(tab, view) {
 
   const goBack = useCallback(() => {
     const { id, failure, hasPage, canGoBack, parentId } = tab;
-    const { update, close, select, wayBack } = store.getState();
-    const isShown = isPermitted(policy, tab);
+    const { tabs, update, close, select, wayBack } = store.getState();
+    const isShown = isPermitted(policy, tabs, tab);
     update(id, { failure: null });
     if (isShown && failure && !failure.url && hasPage) return;
     if (isShown && canGoBack) return view.current?.goBack();

@@ -3,7 +3,6 @@ import { instantOf, plainValues, readMoments, readTiming } from './document.js';
 import { dayOf, parseWall, timeOfDay, toInstant, toWall } from './wallTime.js';
 import { UTC } from './zones.js';
 
-const RULE_STEPS = 2 * limits.seriesOccurrences;
 const MOST_TAKE_OVERS = 8;
 
 // Exchange names a day of an all-day series by its local midnight, in UTC, and does not say where local is.
@@ -59,9 +58,7 @@ function slotsBetween(document, master, start, from, to) {
   const repeated = master
     .getAllProperties('rrule')
     .flatMap(plainValues)
-    .flatMap((rule) =>
-      document.expand(rule, { start: start.wall, from, to: Math.min(to, lastSlotOf(start, rule)) }, RULE_STEPS),
-    );
+    .flatMap((rule) => document.expand(rule, { start: start.wall, from, to: Math.min(to, lastSlotOf(start, rule)) }));
   const excluded = new Set(slotsIn('exdate'));
   const slots = [...new Set([start.wall, ...slotsIn('rdate'), ...repeated])].filter(
     (slot) => slot >= from && slot <= to && !excluded.has(slot),

@@ -11,7 +11,6 @@ import { parseWall } from './wallTime.js';
 export const UTC = { offsetAt: () => 0 };
 
 const IANA_NAMES = new Map(listZones().map((name) => [name.toLowerCase(), name]));
-const ZONE_RULE_STEPS = 200;
 // Far beyond any real item, and near enough to keep an odd one quick.
 const MOST_CHANGES = 1000;
 const MOST_YEARS = 200;
@@ -52,7 +51,7 @@ function definedZone(id, definition, expand) {
     const changes = observances.flatMap(({ dates, rules, before, after }) => {
       const repeated = rules.flatMap((rule) => {
         const to = Math.min(Date.UTC(year + 1, 0, 2), rule.until ? parseWall(rule.until) + DAY : Infinity);
-        return expand(rule, { start: dates[0], from: to - 740 * DAY, to }, ZONE_RULE_STEPS);
+        return expand(rule, { start: dates[0], from: to - 740 * DAY, to });
       });
       return [...dates, ...repeated].map((wall) => ({ at: wall - before, before, after }));
     });

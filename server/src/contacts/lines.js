@@ -9,6 +9,7 @@ const HEAD = /^(?:([\w-]+)\.)?([\w-]+)((?:;(?:[^:;"]|"[^"]*")*)*):/;
 const QUOTED_PRINTABLE = /^[^:]*QUOTED-PRINTABLE/i;
 const ENCODING_PARAMETERS = /;((ENCODING|CHARSET|VALUE)=[^;]*|QUOTED-PRINTABLE)/gi;
 const LONGEST_HEAD = 2000;
+const MOST_PROPERTIES = 5000;
 
 function splitIntoProperties(text) {
   const properties = [];
@@ -17,7 +18,7 @@ function splitIntoProperties(text) {
     const rows = properties.at(-1);
     if (rows && ((isQuoted && rows.at(-1).endsWith('=')) || !/^[\w.-]+[;:]/.test(row))) rows.push(row);
     else {
-      properties.push([row]);
+      if (properties.push([row]) > MOST_PROPERTIES) throw new Error('Too many properties');
       isQuoted = QUOTED_PRINTABLE.test(row);
     }
   }

@@ -1,4 +1,4 @@
-import { setImmediate } from 'node:timers/promises';
+import { setImmediate, setTimeout as sleep } from 'node:timers/promises';
 import { limits } from '@inro/rules/limits.js';
 import { Problem } from '../platform/problem.js';
 import { itemIdOf } from './ids.js';
@@ -7,6 +7,8 @@ import { textOf } from './multistatus.js';
 const MULTIGET_SIZE = 500;
 // Reading gives other requests a turn this often.
 const TURN_MS = 10;
+// After an item that was costly and useless, they get this many times as long.
+const REST_FACTOR = 4;
 
 // An answer of 5xx has no cause; a server that could not be reached at all has one.
 const failedOnQuery = (error) =>
@@ -17,11 +19,13 @@ export async function readEntries({ client, protocol }, collection, { filter, re
   const entries = new Map();
   let turnStartedAt = performance.now();
 
-  function valueOf(text) {
+  async function valueOf(text) {
+    const startedAt = performance.now();
     try {
       return text.length > limits.davItemBytes ? undefined : read(text, collection);
     } catch (error) {
       if (error instanceof Problem) throw error;
+      await sleep(REST_FACTOR * (performance.now() - startedAt));
       return undefined;
     }
   }
@@ -35,7 +39,7 @@ export async function readEntries({ client, protocol }, collection, { filter, re
       if (!etag || url.endsWith('/') || `${url}/` === collection.url) continue;
       if (known?.get(url)?.etag === etag) entries.set(url, known.get(url));
       else {
-        entries.set(url, { id: itemIdOf(collection, url), etag, value: text ? valueOf(text) : undefined });
+        entries.set(url, { id: itemIdOf(collection, url), etag, value: text ? await valueOf(text) : undefined });
         if (!text) wanted.push(url);
       }
       if (performance.now() - turnStartedAt > TURN_MS) {

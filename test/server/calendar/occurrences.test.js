@@ -50,6 +50,11 @@ describe('occurrences', () => {
     );
   });
 
+  it('follows a rule that skips back from a missing day', () => {
+    const monthEnd = event('DTSTART;VALUE=DATE:20200131', 'RRULE:RSCALE=GREGORIAN;FREQ=MONTHLY;SKIP=BACKWARD');
+    assert.deepEqual(startsIn(monthEnd, [Date.parse('2027-02-02'), MARCH[0]]), ['2027-02-28']);
+  });
+
   it('spends steps only on the range asked for, however long ago an endless rule began', () => {
     assert.equal(timesIn(event('DTSTART:16010101T090000Z', 'RRULE:FREQ=DAILY')).length, 31);
     assert.equal(
@@ -59,16 +64,19 @@ describe('occurrences', () => {
   });
 
   it('gives up on an item that would hold the server up, or whose zone is unknown', () => {
+    const everyWeek = Array.from({ length: 53 }, (_, week) => week + 1);
+    const slowRule = `FREQ=YEARLY;BYMONTH=2;BYMONTHDAY=31;BYDAY=5MO;BYWEEKNO=${everyWeek};BYHOUR=3`;
     const inZone = event('DTSTART;TZID=Odd:20270308T100000');
     for (const parts of [
       event('DTSTART:19700101T000000Z', 'RRULE:FREQ=SECONDLY'),
       event('DTSTART:19700101T000000Z', 'RRULE:FREQ=MINUTELY;COUNT=999999999;BYDAY=MO,TU'),
-      event('DTSTART:20270101T000000Z', Array(1000).fill('RRULE:FREQ=DAILY')),
+      event('DTSTART:20270101T000000Z', Array(5000).fill(`RRULE:${slowRule}`)),
       [vtimezone('Odd', ['STANDARD', '+0900', '+0900', 'FREQ=SECONDLY']), inZone],
       event('DTSTART:20270101T000000Z', Array(20_000).fill('EXDATE:20270101T000000Z')),
+      [vtimezone('Odd', ...Array(400).fill(['STANDARD', '+0900', '+0900', slowRule])), inZone],
       inZone,
     ]) {
-      assert.throws(() => timesIn(parts), /Maximum|Too many|Unknown time zone/);
+      assert.throws(() => timesIn(parts), /Maximum|Too many|Too much|Unknown time zone/);
     }
     assert.deepEqual(timesIn(event('DTSTART:20200101T000000Z', 'RRULE:FREQ=DAILY;BYMONTH=2;BYMONTHDAY=30')), []);
   });

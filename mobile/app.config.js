@@ -21,6 +21,8 @@ export default {
   ios: { bundleIdentifier: appId },
   plugins: [
     ['expo-router', { sitemap: false }],
+    // Android 10 brought the call-screening role, and stopped background apps from reading the clipboard.
+    ['expo-build-properties', { android: { minSdkVersion: 29 } }],
     ['expo-secure-store', { configureAndroidBackup: false }],
     ['expo-local-authentication', { faceIDPermission: 'Inro uses Face ID to unlock your work.' }],
     ['expo-localization', { supportedLocales: ['en', 'ja'] }],

@@ -7,7 +7,7 @@ import { systems } from './systems/index.js';
 const PORTS_PER_SYSTEM = 10;
 
 /** The server, every stand-in system, the sample companies and the preview, on the hundred ports from `port` up. */
-export async function startProduct({ databaseUrl, port, metroUrl, environment: overrides }) {
+export async function startProduct({ databaseUrl, port, metroUrl, ...overrides }) {
   const controls = express.Router();
   const started = [];
   for (const [name, start] of Object.entries(systems)) {
@@ -16,8 +16,13 @@ export async function startProduct({ databaseUrl, port, metroUrl, environment: o
   }
   const merged = (part) => Object.assign({}, ...started.map((system) => system[part]));
 
-  const environment = { LOG_LEVEL: 'warn', ...merged('environment'), ...overrides };
-  const server = await startLocalServer({ databaseUrl, port, environment, given: merged('given') });
+  const environment = { LOG_LEVEL: 'warn', ...merged('environment'), ...overrides.environment };
+  const server = await startLocalServer({
+    databaseUrl,
+    port,
+    environment,
+    given: { ...merged('given'), ...overrides.given },
+  });
   await seedOnce(server.services, started);
   started.forEach((system) => system.addControls?.(controls, server.services));
   const preview = await startPreviewServer({ port: port + 1, serverUrl: server.url, metroUrl, controls });

@@ -1,3 +1,4 @@
+import { containing } from '../platform/like.js';
 import { PAGE_FETCH } from '../platform/paging.js';
 
 export const USER = `users.id, users.tenant_id AS "tenantId", users.email, users.display_name AS "displayName",
@@ -33,10 +34,9 @@ const searchFor =
   (db, tenantId, terms, [afterName, afterId] = ['', '']) =>
     db.rows(
       `SELECT ${columns} FROM users
-       WHERE tenant_id = $1 AND ${condition} AND (display_name, id) > ($3, $4)
-         AND NOT EXISTS (SELECT FROM unnest($2::text[]) term WHERE strpos(search_text, term) = 0)
+       WHERE tenant_id = $1 AND ${condition} AND (display_name, id) > ($3, $4) AND search_text LIKE ALL ($2)
        ORDER BY display_name, id LIMIT ${PAGE_FETCH}`,
-      [tenantId, terms, afterName, afterId],
+      [tenantId, terms.map(containing), afterName, afterId],
     );
 
 export const selectColleagues = searchFor('id, display_name AS "displayName", email', 'NOT disabled');

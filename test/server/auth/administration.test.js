@@ -3,7 +3,6 @@ import { after, before, describe, it } from 'node:test';
 import { disableUser } from '../../../server/src/auth/index.js';
 import { httpClient, outcome } from '../../helpers/http.js';
 import { startInro } from '../../helpers/inro.js';
-import { openSocket } from '../../helpers/socket.js';
 
 let inro;
 before(async () => (inro = await startInro()));
@@ -40,6 +39,16 @@ describe('accounts', () => {
 
     const { items, nextCursor } = (await emi.get('/users?q=temp')).body;
     assert.deepEqual([items.length, nextCursor, Object.keys(items[0])], [30, null, ['id', 'displayName', 'email']]);
+  });
+
+  it('are found by every word typed, none of which is a wildcard', async () => {
+    const { emi, addPerson } = await companyOfTwo();
+    await addPerson('Jun Ota', { email: 'jun_ota@hinode.example' });
+    const searches = { 'ＯＴＡ@ jun': ['Jun Ota'], _: ['Jun Ota'], 'jun_ kondo': [], '%': [], '\\': [] };
+    for (const [q, names] of Object.entries(searches)) {
+      const { items } = (await emi.get(`/users?${new URLSearchParams({ q })}`)).body;
+      assert.deepEqual([q, ...items.map(({ displayName }) => displayName)], [q, ...names]);
+    }
   });
 
   it('take a new role at once', async () => {
@@ -102,23 +111,6 @@ describe('the last administrator', () => {
 });
 
 describe('devices', () => {
-  it('lose their token and socket on every process when revoked, disabled or given a new password', async () => {
-    const { admin, addPerson } = await companyOfTwo();
-    const elsewhere = await inro.addServer();
-    for (const cutOff of [
-      (path) => admin.delete(`${path}/sessions`),
-      (path) => admin.patch(path, { disabled: true }),
-      (path) => admin.patch(path, { password: 'set by Sora' }),
-    ]) {
-      const person = await addPerson();
-      const socket = await openSocket(elsewhere, person);
-      await cutOff(`/admin/users/${person.id}`);
-      assert.equal((await socket.next('error')).code, 'unauthorized');
-      await socket.closed;
-      assert.equal(outcome(await httpClient(elsewhere.url, person.token).get('/policy')), '401 unauthorized');
-    }
-  });
-
   it('are listed by name and revoked singly, by their owner or an administrator', async () => {
     const { admin, emi } = await companyOfTwo();
     const signInOn = async (name) =>

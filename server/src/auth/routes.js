@@ -43,7 +43,7 @@ export const routes = [
     path: '/auth/company',
     access: 'public',
     query: companySchema,
-    handle: ({ services, query }) => describeCompany(services, query.tenantCode),
+    handle: ({ services, query, req }) => describeCompany(services, { ...query, address: req.ip }),
   },
   signInRoute('/auth/login', z.looseObject({}), signIn),
   signInRoute('/auth/second-step', secondStepSchema, signInWithCode),

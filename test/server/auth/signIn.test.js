@@ -121,6 +121,13 @@ describe('failed sign-ins', () => {
     assert.equal(outcome(await logIn(emi)), '200');
   });
 
+  it('include wrong company codes, and never right ones', async () => {
+    const outcomesOf = async (code) =>
+      new Set((await times(14, () => inro.nobody.get(`/auth/company?tenantCode=${code}`))).map(outcome));
+    assert.deepEqual(await outcomesOf('unheard-of'), new Set(['404 not_found', '429 rate_limited']));
+    assert.deepEqual(await outcomesOf(company.tenant.code), new Set(['200']));
+  });
+
   it('count an IPv6 network as one address', async () => {
     const emi = await company.addPerson();
     await times(perAccountAndAddress, (turn) => logIn({ ...emi, password: 'wrong' }, { from: `2001:db8::${turn}` }));

@@ -34,7 +34,7 @@ CREATE INDEX sessions_by_user ON sessions (user_id);
 
 CREATE TABLE sign_in_codes (
   user_id text NOT NULL REFERENCES users,
-  purpose text NOT NULL CHECK (purpose IN ('password', 'secondStep')),
+  purpose text NOT NULL CHECK (purpose IN ('invitation', 'reset', 'secondStep')),
   channel text NOT NULL CHECK (channel IN ('mail', 'sms')),
   code_hash text NOT NULL,
   tries integer NOT NULL DEFAULT 0,

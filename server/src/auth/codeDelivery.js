@@ -11,9 +11,9 @@ const { validMs, invitationValidMs } = limits.signInCodes;
 
 // Lower priorities go first: someone is waiting for those, while invitations can come by the thousand.
 const OCCASIONS = {
-  secondStep: { priority: 0, code: { purpose: 'secondStep', validMs } },
-  reset: { priority: 1, code: { purpose: 'password', validMs } },
-  invitation: { priority: 2, maxAttempts: 10, code: { purpose: 'password', validMs: invitationValidMs } },
+  secondStep: { priority: 0, codeValidMs: validMs },
+  reset: { priority: 1, codeValidMs: validMs },
+  invitation: { priority: 2, maxAttempts: 10, codeValidMs: invitationValidMs },
   ssoInvitation: { priority: 2, maxAttempts: 10 },
 };
 
@@ -28,15 +28,21 @@ export const noChannel = () =>
     message: 'Nothing was sent: the server needs SMTP_URL, or SMS_URL and a mobile number for this person.',
   });
 
-/** Queues `{tenantId, userId, occasion, channel, language?}`. The job makes the code, so no payload holds one. */
-export const queueCode = (db, delivery) => enqueue(db, 'sendCode', delivery, OCCASIONS[delivery.occasion]);
+/**
+ * Queues `{tenantId, userId, occasion, channel, language?}`. The job makes the code, so no payload holds one.
+ * It replaces a delivery that is waiting for another attempt, which would otherwise cancel this one's code.
+ */
+export function queueCode(db, delivery) {
+  const { occasion, userId } = delivery;
+  return enqueue(db, 'sendCode', delivery, { ...OCCASIONS[occasion], key: `sendCode ${occasion} ${userId}` });
+}
 
 async function sendCode(services, { tenantId, userId, occasion, channel, language }) {
   const account = await findAccount(services.db, tenantId, userId);
   if (!account || account.disabled || !channel) return;
   const tenant = await findTenant(services.db, tenantId);
-  const wanted = OCCASIONS[occasion].code;
-  const code = wanted && (await mintCode(services, { userId, channel, ...wanted }));
+  const { codeValidMs } = OCCASIONS[occasion];
+  const code = codeValidMs && (await mintCode(services, { userId, channel, purpose: occasion, validMs: codeValidMs }));
   const messages = codeMessages[language ?? (tenant.region === 'JP' ? 'ja' : 'en')];
   await services.senders[channel](account, messages[occasion]({ tenant, email: account.email, code }));
 }

@@ -1,6 +1,7 @@
 import { recordAudit } from '../audit/index.js';
 import { Problem } from '../platform/problem.js';
 import { channelFor, noChannel, queueCode } from './codeDelivery.js';
+import { PASSWORD_CODES } from './codes.js';
 import { hashPassword, passwordMatches } from './passwords.js';
 import { endAccess } from './sessions.js';
 import { beginAttempt, finishSignIn, proveCode } from './signIn.js';
@@ -24,7 +25,7 @@ export async function requestPasswordCode(services, client, { tenantCode, email 
   const mayUseSms = senders.sms && !policy?.signInCodeRequired;
   if (!senders.mail && !mayUseSms) throw noChannel();
   await limitRequests(services, client.address);
-  await limitCodes(services, ['password', tenantCode, email]);
+  await limitCodes(services, [PASSWORD_CODES, tenantCode, email]);
   const account = await findAccount(db, tenant?.id, user?.id);
   const channel = channelFor(services, { mobile: mayUseSms && account?.mobile });
   await queueCode(db, {
@@ -39,7 +40,7 @@ export async function requestPasswordCode(services, client, { tenantCode, email 
 /** Sets a first or a forgotten password by a code, ends every session, and signs the person in. */
 export async function resetPassword(services, client, { password, ...claimed }) {
   const attempt = await beginAttempt(services, client, { method: 'password', ...claimed });
-  const proof = await proveCode(services, attempt, { purpose: 'password', ...claimed });
+  const proof = await proveCode(services, attempt, { purposes: PASSWORD_CODES, ...claimed });
   await replacePassword(services, attempt, 'password.reset', password);
   return finishSignIn(services, attempt, proof);
 }

@@ -1,6 +1,7 @@
 import { limits } from '@inro/rules/limits.js';
 import { Problem } from '../platform/problem.js';
 import { noChannel, queueCode } from './codeDelivery.js';
+import { SECOND_STEP_CODES } from './codes.js';
 import { limitCodes } from './signInLimits.js';
 
 const PURPOSE = 'second step';
@@ -9,7 +10,7 @@ const PURPOSE = 'second step';
 export async function demandCode(services, { tenant, user, method, language }, channel) {
   const { db, clock, sealer } = services;
   if (!channel) throw noChannel();
-  await limitCodes(services, ['secondStep', tenant.code, user.email]);
+  await limitCodes(services, [SECOND_STEP_CODES, tenant.code, user.email]);
   await queueCode(db, { tenantId: tenant.id, userId: user.id, occasion: 'secondStep', channel, language });
   const expiresAt = clock.now() + limits.signInCodes.validMs;
   const sealed = sealer.sealJson(PURPOSE, { method, tenantCode: tenant.code, email: user.email, expiresAt });

@@ -1,7 +1,7 @@
 import { recordAudit } from '../audit/index.js';
 import { Problem } from '../platform/problem.js';
 import { channelFor } from './codeDelivery.js';
-import { redeemCode } from './codes.js';
+import { redeemCode, SECOND_STEP_CODES } from './codes.js';
 import { passwordMatches } from './passwords.js';
 import { demandCode, readChallenge } from './secondStep.js';
 import { startSession } from './sessions.js';
@@ -41,10 +41,10 @@ export async function finishSignIn(services, attempt, { passwordHash, channel } 
 }
 
 /** The `{channel}` by which a right code came. */
-export async function proveCode(services, attempt, { purpose, tenantCode, email, code }) {
-  const account = [purpose, tenantCode, email];
+export async function proveCode(services, attempt, { purposes, tenantCode, email, code }) {
+  const account = [purposes, tenantCode, email];
   const proof = await limitFailures(services, { account, address: attempt.address }, () =>
-    redeemCode(services, { userId: attempt.user?.id, purpose, code }),
+    redeemCode(services, { userId: attempt.user?.id, purposes, code }),
   );
   if (!proof) await refuse(services, attempt, 'invalid_code');
   await forgetCodesSent(services, account);
@@ -75,6 +75,6 @@ export async function signInWithSso(services, client, { tenantCode, sso }) {
 export async function signInWithCode(services, client, { challenge, code }) {
   const claimed = readChallenge(services, challenge);
   const attempt = await beginAttempt(services, client, claimed);
-  const proof = await proveCode(services, attempt, { ...claimed, purpose: 'secondStep', code });
+  const proof = await proveCode(services, attempt, { ...claimed, purposes: SECOND_STEP_CODES, code });
   return finishSignIn(services, attempt, proof);
 }

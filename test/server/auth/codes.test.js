@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, afterEach, before, describe, it } from 'node:test';
 import { DAY, limits } from '../../../rules/limits.js';
+import { eventually } from '../../helpers/eventually.js';
 import { httpClient, outcome } from '../../helpers/http.js';
 import { startInroWithOutbox } from '../../helpers/outbox.js';
 
@@ -53,6 +54,18 @@ describe('an invitation', () => {
     assert.equal(outcome(await reset({ ...newcomer, tenantCode: company.tenant.code }, spaced)), '200');
   });
 
+  it('stays good when anyone asks for a reset, and ends once a password is set', async () => {
+    const jun = await company.addPerson('Jun Ota', { password: undefined });
+    const { code } = await inro.nextMessage(jun.email);
+    await resetCodeFor(jun);
+    assert.equal(outcome(await reset(jun, code)), '200');
+
+    await admin.post(`/admin/users/${jun.id}/invitation`);
+    const unused = await inro.nextMessage(jun.email);
+    assert.equal(outcome(await reset(jun, await resetCodeFor(jun))), '200');
+    assert.equal(outcome(await reset(jun, unused.code)), '401 invalid_code');
+  });
+
   it('holds no code where only single sign-on is allowed', async () => {
     const ssoOnly = await inro.addCompany({ region: 'GB', policy: { signInMethods: ['sso'] } });
     const invited = await ssoOnly.addPerson('Jun Ota', { password: undefined });
@@ -87,6 +100,18 @@ describe('a forgotten password', () => {
     }
     await inro.nextMessage(emi.email);
     assert.ok(inro.unread.every(({ to }) => to === emi.email));
+  });
+
+  it('is replaced by the code asked for after an outage, which no retried delivery cancels', async (t) => {
+    const emi = await company.addPerson();
+    const { db, senders } = inro.services;
+    const waiting = () => db.rows('SELECT last_error FROM graphile_worker.jobs WHERE last_error IS NOT NULL');
+    t.mock.method(senders, 'mail', () => Promise.reject(new Error('Out of order')), { times: 1 });
+    await askForCode(emi);
+    await eventually(async () => assert.equal((await waiting()).length, 1));
+    const code = await resetCodeFor(emi);
+    assert.deepEqual(await waiting(), []);
+    assert.equal(outcome(await reset(emi, code)), '200');
   });
 
   const spoilers = {

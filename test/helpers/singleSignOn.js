@@ -4,7 +4,7 @@ import { newId, newSecret } from '../../server/src/platform/ids.js';
 import { saveSsoSettings, showSsoSettings } from '../../server/src/sso/index.js';
 
 /** One identity provider that these companies all trust. `enrol(email, claims)` gives someone a login there. */
-export async function startSingleSignOn({ services }, companies) {
+export async function startSingleSignOn({ services }, companies, configuration) {
   const logins = new Map();
   const clientSecret = newSecret();
   const shown = await Promise.all(companies.map((company) => showSsoSettings(services, company)));
@@ -14,6 +14,7 @@ export async function startSingleSignOn({ services }, companies) {
     clients: [
       { client_id: 'inro', client_secret: clientSecret, redirect_uris: shown.map(({ redirectUri }) => redirectUri) },
     ],
+    ...configuration,
   });
   const settings = { issuer, clientId: 'inro', clientSecret };
   for (const company of companies) await saveSsoSettings(services, company, settings);

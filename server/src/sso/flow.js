@@ -11,11 +11,15 @@ import { companyAllowing, limitRequests } from '../auth/index.js';
 import { hashSecret, newSecret } from '../platform/ids.js';
 import { found, Problem } from '../platform/problem.js';
 import { findTenantByCode } from '../tenants/index.js';
-import { userWithIdentity } from './identities.js';
+import { noteRefusal, userWithIdentity } from './identities.js';
 import { providerOf, redirectUriOf } from './settings.js';
 import { insertFlow, selectFlow, takeFlow } from './sql.js';
 
-const claimsSchema = z.looseObject({ iss: text(500), sub: text(255), email: text(254).nullish() });
+const claimsSchema = z.object({ iss: text(500), sub: text(255), email: text(254).nullish() });
+const providerErrorSchema = z
+  .string()
+  .regex(/^\w{1,50}$/)
+  .catch('invalid_answer');
 
 /** The provider's page to open, and PKCE's verifier. Only the caller keeps that, so only it can use the result. */
 export async function beginFlow(services, { tenantCode, returnUrl, address }) {
@@ -50,12 +54,15 @@ export async function findFlow({ db, clock }, { tenantCode, state }) {
   return selectFlow(db, { tenantId: tenant?.id, state, now: new Date(clock.now()) });
 }
 
-async function readClaims(configuration, callbackUrl, checks) {
+async function readClaims({ configuration, trustUnverifiedEmail }, callbackUrl, checks) {
   const tokens = await authorizationCodeGrant(configuration, callbackUrl, checks);
   const idToken = tokens.claims();
-  // The standard lets a provider keep the email out of the ID token.
-  const profile = idToken.email ? idToken : await fetchUserInfo(configuration, tokens.access_token, idToken.sub);
-  return claimsSchema.parse({ ...profile, iss: idToken.iss });
+  const hasTrustedEmail = (claims) => Boolean(claims.email) && (claims.email_verified === true || trustUnverifiedEmail);
+  // The standard lets a provider keep the email, or that it is verified, out of the ID token.
+  const asksMore = !hasTrustedEmail(idToken) && configuration.serverMetadata().userinfo_endpoint;
+  const profile = asksMore ? await fetchUserInfo(configuration, tokens.access_token, idToken.sub) : idToken;
+  const { iss: issuer, sub: subject, email } = claimsSchema.parse({ ...profile, iss: idToken.iss });
+  return { issuer, subject, email, isEmailTrusted: hasTrustedEmail(profile) };
 }
 
 /** Uses up a flow, and gives the user whom the provider's `result` names, or nothing. */
@@ -67,14 +74,13 @@ export async function identify(services, tenant, { result, verifier }) {
     now: new Date(clock.now()),
   });
   if (!flow) return null;
-  const { configuration, trustUnverifiedEmail } = await providerOf(services, tenant);
+  const provider = await providerOf(services, tenant);
   const callbackUrl = Object.assign(new URL(redirectUriOf(services, tenant)), { search: result });
   const checks = { pkceCodeVerifier: verifier, expectedState: flow.state, expectedNonce: flow.nonce };
-  const claims = await readClaims(configuration, callbackUrl, checks).catch((error) => {
+  const claims = await readClaims(provider, callbackUrl, checks).catch((error) => {
     if (error.cause instanceof Problem) throw error.cause;
     log.warn({ error }, 'single sign-on refused');
+    return noteRefusal(db, tenant, { reason: providerErrorSchema.parse(error.error) });
   });
-  if (!claims) return null;
-  const email = claims.email_verified === true || trustUnverifiedEmail ? claims.email : null;
-  return userWithIdentity(services, tenant, { issuer: claims.iss, subject: claims.sub, email });
+  return claims && userWithIdentity(services, tenant, claims);
 }

@@ -31,6 +31,7 @@ async function roundTrip(login, { tenant } = company) {
 
 const logIn = (body) => inro.nobody.post('/auth/login', body);
 const signOn = async (login, at) => logIn(await roundTrip(login, at));
+const lastRefusal = async (reader) => (await reader.get('/admin/audit?action=sso.refused')).body.items[0].details;
 
 describe('single sign-on', () => {
   it('gives an administrator an API token where passwords are not allowed', async () => {
@@ -55,6 +56,7 @@ describe('single sign-on', () => {
   it('signs in only an active user of the company that began the flow', async () => {
     const outsider = provider.enrol((await neighbour.addPerson()).email);
     assert.equal(outcome(await signOn(outsider)), REFUSED);
+    assert.deepEqual(await lastRefusal(admin), { reason: 'no_active_account', email: outsider.email });
     assert.equal(outcome(await logIn({ ...(await roundTrip(outsider)), tenantCode: neighbour.tenant.code })), REFUSED);
 
     const leaver = await company.addPerson();
@@ -70,6 +72,7 @@ describe('single sign-on', () => {
     assert.equal((await signOn(provider.enrol('married@hinode.example', { sub: 'emi' }))).body.user.id, emi.id);
     const sameEmail = provider.enrol(emi.email);
     assert.equal(outcome(await signOn(sameEmail)), REFUSED);
+    assert.equal((await lastRefusal(admin)).reason, 'linked_to_another_subject');
     await admin.delete(`/admin/users/${emi.id}/sso`);
     assert.equal((await signOn(sameEmail)).body.user.id, emi.id);
   });
@@ -78,8 +81,28 @@ describe('single sign-on', () => {
     const owner = await neighbour.addAdmin();
     const login = provider.enrol(owner.email, { email_verified: undefined });
     assert.equal(outcome(await signOn(login, neighbour)), REFUSED);
+    assert.equal((await lastRefusal(owner)).reason, 'no_verified_email');
     await owner.put('/admin/sso', { ...provider.settings, trustUnverifiedEmail: true });
     assert.equal(outcome(await signOn(login, neighbour)), '200');
+  });
+
+  it('asks a provider whose ID token holds the email but not that it is verified', async (t) => {
+    const own = await inro.addCompany();
+    const { id, email } = await own.addPerson();
+    const findAccount = (_context, sub) => ({
+      accountId: sub,
+      claims: (use) => ({ sub, email, ...(use === 'userinfo' && { email_verified: true }) }),
+    });
+    const terse = await startSingleSignOn(inro, [own], { conformIdTokenClaims: false, findAccount });
+    t.after(terse.stop);
+    assert.equal((await signOn(terse.enrol(email), own)).body.user?.id, id);
+  });
+
+  it('tells the administrator of a wrong client secret', async () => {
+    const owner = await neighbour.addAdmin();
+    await owner.put('/admin/sso', { ...provider.settings, clientSecret: 'mistyped' });
+    assert.equal(outcome(await signOn(provider.enrol(owner.email), neighbour)), REFUSED);
+    assert.deepEqual(await lastRefusal(owner), { reason: 'invalid_client' });
   });
 
   it("passes on no result to another site, nor one that came to another company's callback", async () => {

@@ -5,7 +5,8 @@ export const APP_SCHEME = 'inro://';
 /** An app link is /KIND/ID, on the server's address or on the app's own scheme. */
 export const linkKinds = ['chat', 'file', 'directory'];
 
-const LINK_PATH = new RegExp(`^/?(${linkKinds.join('|')})/(?!\\.)([\\w.~-]+)/?(?:[?#].*)?$`);
+// /chat/new and /chat/new-group are screens, not rooms.
+const LINK_PATH = new RegExp(`^/?(${linkKinds.join('|')})/(?!\\.|new\\b)([\\w.~-]+)/?(?:[?#].*)?$`);
 
 /** The route that an app link opens, such as `/chat/abc`, or null for any other address. */
 export function routeOfLink(address, serverUrl) {

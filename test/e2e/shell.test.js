@@ -78,6 +78,8 @@ describe('getting around', needsChromium(), () => {
     await button(page, 'About Inro').click();
     await see(page, 'App version');
     assert.equal(await page.getByRole('heading', { name: 'Settings' }).count(), 0);
+    const handle = await button(page, 'Gesture menu').boundingBox();
+    assert.deepEqual([handle.width, handle.height], [44, 44]);
 
     await slide(page, menuItem(page, 'Chat'));
     await page.getByRole('tab', { name: 'Chat', selected: true }).waitFor();

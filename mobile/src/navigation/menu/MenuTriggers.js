@@ -6,11 +6,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../../components/Icon.js';
 import { Touchable } from '../../components/Touchable.js';
 import { makeStyles } from '../../theme/index.js';
-import { motion } from '../../theme/tokens.js';
+import { motion, size } from '../../theme/tokens.js';
 import { targetAt } from './layout.js';
 import { useMenuActions, useMenuLayout } from './useMenu.js';
-
-const HANDLE_HEIGHT = 72;
 
 /** A slide chooses a place when it ends. A tap, or a hold without moving, leaves the menu open for another tap. */
 function MenuTrigger({ from, layout: { targets, start }, style, children }) {
@@ -53,19 +51,17 @@ export function MenuButton() {
   );
 }
 
-/** Reaches the menu where the tab bar is hidden. It is no wider than a card's margin, so it covers no control. */
+/** Reaches the menu where the tab bar is hidden. What shows of it fits in a card's margin, so it hides no text. */
 export function EdgeHandle() {
   const styles = useStyles();
   const layout = useMenuLayout('edge');
   const { right } = useSafeAreaInsets();
   if (useKeyboardState((keyboard) => keyboard.isVisible)) return null;
   return (
-    <MenuTrigger
-      from="edge"
-      layout={layout}
-      style={[styles.handle, { right, top: layout.start.y - HANDLE_HEIGHT / 2 }]}
-    >
-      <View style={styles.grip} />
+    <MenuTrigger from="edge" layout={layout} style={[styles.handle, { right, top: layout.start.y - size.touch / 2 }]}>
+      <View style={styles.tab}>
+        <Icon name="dots-circle" size={16} tone="onFill" />
+      </View>
     </MenuTrigger>
   );
 }
@@ -74,14 +70,15 @@ const useStyles = makeStyles(({ colors, radius }) => ({
   target: { flex: 1, alignItems: 'center', justifyContent: 'center' },
   slot: { width: '20%' },
   circle: { padding: 9, borderRadius: radius.round, backgroundColor: colors.primary },
-  handle: { position: 'absolute', width: 24, height: HANDLE_HEIGHT },
-  grip: {
+  handle: { position: 'absolute', width: size.touch, height: size.touch },
+  tab: {
+    flex: 1,
     alignSelf: 'flex-end',
-    width: 5,
-    height: 48,
-    marginRight: 2,
-    borderRadius: radius.round,
-    backgroundColor: colors.accent,
-    opacity: 0.7,
+    justifyContent: 'center',
+    paddingLeft: 3,
+    paddingRight: 1,
+    borderTopLeftRadius: radius.control,
+    borderBottomLeftRadius: radius.control,
+    backgroundColor: colors.primary,
   },
 }));

@@ -8,6 +8,7 @@ import { ConfirmSheet } from '../../components/ConfirmSheet.js';
 import { Header } from '../../components/Header.js';
 import { Row } from '../../components/Row.js';
 import { Screen, ScrollBody } from '../../components/Screen.js';
+import { Text } from '../../components/Text.js';
 import { DefaultFilterRow } from '../../directory/DefaultFilterRow.js';
 import { useRuntime, useUser } from '../../session/context.js';
 import { GestureModeRow, PreferenceRow } from './PreferenceRows.js';
@@ -42,12 +43,11 @@ export function SettingsScreen() {
     <Screen header={<Header title={t('common.places.settings')} />}>
       <ScrollBody>
         <Card>
-          <PageRow
-            page="account"
-            leading={<Avatar name={displayName} size={56} />}
-            title={displayName}
-            subtitle={email}
-          />
+          <PageRow page="account" leading={<Avatar name={displayName} size={56} />} title={displayName}>
+            <Text variant="caption" tone="secondary" numberOfLines={1}>
+              {email}
+            </Text>
+          </PageRow>
         </Card>
         <SectionTitle>{t('settings.preferences')}</SectionTitle>
         <Card>

@@ -5,7 +5,7 @@ import { limits } from './limits.js';
 export const MESSAGE_KINDS = ['text', 'inlineImage', 'file'];
 export const REACTIONS = ['like', 'love', 'done', 'looking', 'smile', 'thanks'];
 export const ROOM_FILTERS = ['all', 'unread', 'group', 'direct'];
-export const EXCERPT_CHARACTERS = 80;
+export const EXCERPT_CHARACTERS = 56;
 /** In UTF-16 units. A draft may run over the message limit, so that a long paste can be cut down later. */
 export const DRAFT_LENGTH = 5 * limits.messageCharacters;
 

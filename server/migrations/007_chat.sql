@@ -64,6 +64,16 @@ CREATE INDEX chat_search_blocks_by_gram ON chat_search_blocks USING gin (grams)
   WITH (gin_pending_list_limit = 1024) WHERE grams IS NOT NULL;
 CREATE INDEX chat_search_blocks_waiting ON chat_search_blocks (room_id) WHERE grams IS NULL;
 
+CREATE FUNCTION add_chat_search_block() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  INSERT INTO chat_search_blocks (room_id, last_position, newest_at)
+  SELECT id, NEW.position, last_message_at FROM chat_rooms WHERE id = NEW.room_id;
+  RETURN NULL;
+END
+$$;
+CREATE TRIGGER block_filled AFTER INSERT ON chat_messages
+  FOR EACH ROW WHEN (NEW.position % 32 = 0) EXECUTE FUNCTION add_chat_search_block();
+
 -- Stores a batch of messages in one round trip and one commit. It leaves out those of non-members, repeats, and replies
 -- to nothing. A function and not one statement, because the checks need a snapshot taken after the rooms are locked.
 -- The settings keep it on one plan of index look-ups, whatever the tables held when it was made.
@@ -108,10 +118,6 @@ BEGIN
     UPDATE chat_members SET read_position = position
     FROM (SELECT "roomId", "senderId", max(position) AS position FROM accepted GROUP BY 1, 2) own
     WHERE room_id = "roomId" AND user_id = "senderId"
-  ), blocks AS (
-    INSERT INTO chat_search_blocks (room_id, last_position, newest_at)
-    SELECT "roomId", position, greatest((SELECT last_message_at FROM chat_rooms WHERE id = "roomId"), sent_at)
-    FROM accepted WHERE position % 32 = 0
   )
   SELECT place, position, seq, revision FROM accepted ORDER BY place;
 END

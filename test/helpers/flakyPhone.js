@@ -1,9 +1,13 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { WebSocket } from 'ws';
 import { createHttp } from '../../mobile/src/api/client.js';
+import { ANSWER_MS, QUIET_MS } from '../../mobile/src/chat/client/connection.js';
 import { createChatClient } from '../../mobile/src/chat/client/index.js';
+import { GIVE_UP_MS } from '../../mobile/src/chat/client/outbox.js';
 
 const LONGEST_LAG_MS = 15;
+const LONGEST_PAUSE_MS = 60;
+const TIME_LIMITS = [ANSWER_MS, QUIET_MS, GIVE_UP_MS];
 const ignore = () => {};
 
 /**
@@ -31,8 +35,12 @@ export function startFlakyPhone(person, servers, random) {
     userId: person.id,
     http: { get },
     openSocket,
-    // The first few pauses between attempts are cut short. Time limits stay, since the machine may be slow.
-    timers: { setTimeout: (action, ms) => setTimeout(action, ms < 9000 ? ms / 10 : ms).unref(), clearTimeout },
+    // Pauses are cut short. Time limits stay, since the machine may be slow.
+    timers: {
+      setTimeout: (action, ms) =>
+        setTimeout(action, TIME_LIMITS.includes(ms) ? ms : Math.min(ms, LONGEST_PAUSE_MS)).unref(),
+      clearTimeout,
+    },
     now: Date.now,
     random: random.next,
   });

@@ -6,20 +6,22 @@ import { found } from '../platform/problem.js';
 import { gramsOfTerm } from './grams.js';
 import { withTitles } from './rooms.js';
 import { selectOwnRoom, selectRoomNames } from './roomsSql.js';
-import { planForSearch, selectMatches } from './searchSql.js';
+import { openMatches, selectNewestOf } from './searchSql.js';
 import { toMessage } from './shapes.js';
 
-const FIRST_BLOCKS = 64;
-const WIDENING = 16;
 const MOST_GRAMS = 24;
 const FROM_THE_NEWEST = ['infinity', '', 0];
 
-/** A common word fills its page from the newest few blocks, so the search looks further back only as it must. */
+/** Blocks of different rooms overlap in time, so it reads on until no further block can hold a newer match. */
 async function findNewest(tx, criteria) {
-  await planForSearch(tx);
-  for (let blockCount = FIRST_BLOCKS; ; blockCount *= WIDENING) {
-    const { rows, horizon } = await selectMatches(tx, { ...criteria, blockCount });
-    if (!horizon || (rows.length === PAGE_FETCH && new Date(rows.at(-1).createdAt) > horizon)) return rows;
+  const readOn = await openMatches(tx, criteria);
+  let newest = [];
+  for (;;) {
+    const more = await readOn();
+    const sorted = [...newest, ...more].sort((a, b) => b.createdAt - a.createdAt);
+    const floor = sorted[PAGE_FETCH - 1]?.createdAt ?? -Infinity;
+    newest = sorted.filter(({ createdAt }) => createdAt >= floor);
+    if (more.length < PAGE_FETCH || more.at(-1).blockNewestAt < floor) return selectNewestOf(tx, newest);
   }
 }
 

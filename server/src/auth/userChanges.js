@@ -1,6 +1,7 @@
 import { userChangeSchema } from '@inro/rules/accounts.js';
 import { recordAudit } from '../audit/index.js';
 import { found, Problem, validate } from '../platform/problem.js';
+import { contributions } from '../platform/process.js';
 import { announceAccessChange } from '../tenants/index.js';
 import { deleteCodesOf } from './codesSql.js';
 import { hashPassword } from './passwords.js';
@@ -26,6 +27,9 @@ async function applyChange(services, tx, by, userId, { passwordHash, ...fields }
   if (passwordHash || account.disabled) await endAccess(services, tx, account);
   else await announceAccessChange(services, tx, { tenantId, userId });
   const { email, role, disabled } = account;
+  if (disabled) {
+    for (const onUserDisabled of contributions(services, 'onUserDisabled')) await onUserDisabled(services, tx, account);
+  }
   await recordAudit(tx, by, 'user.changed', { userId, email, changed, role, disabled });
   return account;
 }

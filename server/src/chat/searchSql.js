@@ -1,3 +1,4 @@
+import { containing } from '../platform/like.js';
 import { PAGE_FETCH } from '../platform/paging.js';
 import { MESSAGE } from './messagesSql.js';
 import { MEMBERSHIPS } from './roomsSql.js';
@@ -59,7 +60,7 @@ export async function openMatches(tx, { userId, roomId, terms, grams, before }) 
        ORDER BY position LIMIT ${BLOCK_SIZE}
      ) match
      ORDER BY newest_at DESC`,
-    [userId, roomId, grams, terms.map((term) => `%${term.replace(/[\\%_]/g, '\\$&')}%`), ...before],
+    [userId, roomId, grams, terms.map(containing), ...before],
   );
   return () => tx.rows(`FETCH ${PAGE_FETCH} FROM matches`);
 }

@@ -50,7 +50,7 @@ describe('writing mail', needsChromium(), () => {
     await emi.receive({
       subject: 'Terms',
       text: 'Agreed?',
-      cc: ren.email,
+      to: ren.email,
       messageId: '<t@partner>',
       label: labels.general,
       attachments,

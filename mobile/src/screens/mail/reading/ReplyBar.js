@@ -5,7 +5,7 @@ import { Icon } from '../../../components/Icon.js';
 import { useBottomClearance } from '../../../components/Screen.js';
 import { Text } from '../../../components/Text.js';
 import { Touchable } from '../../../components/Touchable.js';
-import { useOnline } from '../../../session/context.js';
+import { useOnline, useUser } from '../../../session/context.js';
 import { makeStyles } from '../../../theme/index.js';
 
 const ICONS = { reply: 'reply-outline', replyAll: 'reply-all-outline', forward: 'arrow-right-top' };
@@ -15,7 +15,9 @@ export function ReplyBar({ mail }) {
   const styles = useStyles();
   const online = useOnline();
   const paddingBottom = useBottomClearance();
-  const modes = Object.keys(ICONS).filter((mode) => mode !== 'replyAll' || mail.to.length + mail.cc.length > 1);
+  const { email } = useUser();
+  const reachedOthers = [...mail.to, ...mail.cc].some((address) => address.toLowerCase() !== email);
+  const modes = Object.keys(ICONS).filter((mode) => mode !== 'replyAll' || reachedOthers);
   return (
     <View style={[styles.bar, { paddingBottom }]}>
       {modes.map((mode) => {

@@ -32,6 +32,9 @@ export const deleteAccount = (db, { tenantId, connectorId, userId = '' }) =>
     [tenantId, connectorId, userId],
   );
 
+export const deleteAccountsOf = (db, { tenantId, id }) =>
+  db.query('DELETE FROM connector_accounts WHERE tenant_id = $1 AND user_id = $2', [tenantId, id]);
+
 export const markAccountStale = (db, id, sessionId) =>
   db.query(
     'UPDATE connector_accounts SET stale = true, refused_sessions = array_append(refused_sessions, $2) WHERE id = $1',

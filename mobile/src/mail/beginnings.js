@@ -43,16 +43,18 @@ const forward = ({ original, words, signed }) => ({
   forwardedId: original.id,
 });
 
-const draft = ({ original: { id, to, cc, bcc, subject, bodyText, attachments, sensitivityLabelId, references } }) => ({
-  to: lowerCased(to),
-  cc: lowerCased(cc),
-  bcc: lowerCased(bcc),
-  subject,
-  body: bodyText,
-  attachments,
-  sensitivityLabelId,
-  references: shortened(references),
-  draftId: id,
+const draft = ({ original }) => ({
+  to: lowerCased(original.to),
+  cc: lowerCased(original.cc),
+  bcc: lowerCased(original.bcc),
+  subject: original.subject,
+  body: original.bodyText,
+  attachments: original.attachments,
+  sensitivityLabelId: original.sensitivityLabelId,
+  references: shortened(original.references),
+  answeredId: original.answeredId,
+  forwardedId: original.forwardedId,
+  draftId: original.id,
 });
 
 const fresh = ({ given: { to = '', cc = '', subject = '', body = '' }, signed }) => ({

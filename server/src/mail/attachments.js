@@ -23,7 +23,7 @@ export async function describeAttachments(client, connector, location, files) {
   const contents = areSmall ? await downloadParts(client, location.uid, files) : [];
   return files.map((file, position) => ({
     ...toFileItem({
-      id: attachmentIdOf(location, file),
+      id: file.fileId,
       connectorId: connector.id,
       ...describeFile(file),
       ...(areSmall && { size: contents[position].length }),

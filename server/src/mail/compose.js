@@ -2,7 +2,7 @@ import { isEmail } from '@inro/rules/recipients.js';
 import MailComposer from 'nodemailer/lib/mail-composer';
 import { connectorOf, withAccount } from '../connectors/index.js';
 import { readEnclosures } from './enclosures.js';
-import { messageIdOf } from './identity.js';
+import { messageIdOf, originHeadersOf } from './identity.js';
 import { LABEL_HEADER, labelHeaderOf } from './labels.js';
 import { withFormattedOriginal } from './quoting.js';
 
@@ -31,13 +31,16 @@ export async function composeMail(services, actor, mail, { label, isDraft }) {
     messageId,
     inReplyTo: mail.references.at(-1),
     references: mail.references,
-    headers: label && { [LABEL_HEADER]: labelHeaderOf(connectorOf(actor, 'mail'), label, date) },
+    headers: {
+      ...(label && { [LABEL_HEADER]: labelHeaderOf(connectorOf(actor, 'mail'), label, date) }),
+      ...(isDraft && originHeadersOf(mail)),
+    },
     normalizeHeaderKey: (key) => (key.toLowerCase() === LABEL_HEADER ? LABEL_HEADER : key),
     newline: 'windows',
     disableFileAccess: true,
     disableUrlAccess: true,
   });
   const source = await composer.compile().build();
-  const blind = Buffer.from(mail.bcc.length > 0 ? `Bcc: ${mail.bcc.join(',\r\n ')}\r\n` : '');
-  return { from, date, messageId, source, ownCopy: Buffer.concat([blind, source]) };
+  const blind = mail.bcc.length > 0 && Buffer.from(`Bcc: ${mail.bcc.join(',\r\n ')}\r\n`);
+  return { from, date, messageId, source, ownCopy: blind ? Buffer.concat([blind, source]) : source };
 }

@@ -1,3 +1,4 @@
+import { Readable } from 'node:stream';
 import { limits } from '@inro/rules/limits.js';
 import { openFile } from '../files/index.js';
 import { hashSecret } from '../platform/ids.js';
@@ -7,6 +8,7 @@ import { withImap } from './connections.js';
 import { BY_UID } from './folders.js';
 import { findDrafts } from './identity.js';
 import { filesOf, treeOf } from './parts.js';
+import { slicesOf } from './slices.js';
 
 // A draft notes which file each attachment came from, so that it can stand in for one that has gone: an expired
 // upload, a part of a mail since moved, or a part of the draft that it replaced.
@@ -37,13 +39,16 @@ export async function readEnclosures(services, actor, { fileIds, inlineIds = [],
   }
 
   const files = [];
-  for (const fileId of fileIds) files.push({ fileId, ...(await openEnclosure(services, actor, messageId, fileId)) });
+  const onlyInText = new Set(inlineIds.filter((fileId) => !fileIds.includes(fileId)));
+  for (const fileId of [...fileIds, ...onlyInText])
+    files.push({ fileId, ...(await openEnclosure(services, actor, messageId, fileId)) });
   files.forEach(({ item }) => count(item.size));
 
   const enclosures = [];
   for (const { fileId, item, read } of files) {
-    const content = await read();
-    count(content.length - item.size);
+    const bytes = await read();
+    count(bytes.length - item.size);
+    const content = Readable.from(slicesOf(bytes));
     const placing = inlineIds.includes(fileId) ? { cid: contentIdOf(fileId) } : { contentDisposition: 'attachment' };
     const headers = isDraft ? { 'Content-ID': `<${contentIdOf(fileId)}>` } : {};
     enclosures.push({ filename: item.name, contentType: item.mime, headers, content, ...placing });

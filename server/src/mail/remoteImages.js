@@ -4,7 +4,7 @@ import { guardedFetch } from '../connectors/index.js';
 import { cleanImage } from '../files/index.js';
 import { found, Problem } from '../platform/problem.js';
 import { perProcess } from '../platform/process.js';
-import { readRemoteImageAddresses } from './message.js';
+import { readContent } from './content.js';
 
 const FETCH_MS = 15 * SECOND;
 const LONGEST_SIDE = 1400;
@@ -20,7 +20,8 @@ const addressListsOf = perProcess(
       ttl: MINUTE,
       ttlAutopurge: true,
       ignoreFetchAbort: true,
-      fetchMethod: (_key, _stale, { context }) => readRemoteImageAddresses(services, context.actor, context.id),
+      fetchMethod: async (_key, _stale, { context: { actor, id } }) =>
+        (await readContent(services, actor, id)).remoteImages,
     }),
 );
 

@@ -1,3 +1,4 @@
+import { unescape } from 'node:querystring';
 import { limits } from '@inro/rules/limits.js';
 import sanitizeHtml from 'sanitize-html';
 
@@ -22,6 +23,13 @@ const EMBEDDED_IMAGE = /^data:image\/(png|jpeg|gif|webp);base64,/i;
 // Outlook writes each line as a paragraph without margins.
 const isMereLine = (attributes) => /^(x_)?Mso/.test(attributes.class) || /margin(-bottom)?: ?0/.test(attributes.style);
 
+const isHidden = ({ style = '' }) => /display\s*:\s*none/i.test(style);
+
+const STYLED_PIXELS = { width: /(?<![\w-])width\s*:\s*(\d+)px/, height: /(?<![\w-])height\s*:\s*(\d+)px/ };
+
+const pixelsOf = (attributes, side) =>
+  (STYLED_PIXELS[side].exec(attributes.style) ?? /^(\d+)(px)?$/.exec(attributes[side]))?.[1];
+
 /** Parsers slow down sharply on endless nesting, so HTML is cut at a number of tags. */
 export function withinTagLimit(html) {
   let position = -1;
@@ -33,37 +41,50 @@ export function withinTagLimit(html) {
 }
 
 /**
- * HTML that can neither run nor fetch anything. `pathOfInline(contentId)` gives the path of an inline image.
+ * HTML that can neither run nor fetch anything. `inlinePaths` maps Content-IDs to paths, and `inlined` are those in use.
  * A remote image loses its address to `remoteImages`, and keeps its position there in `data-remote`.
  */
-export function sanitizeMail(html, pathOfInline) {
+export function sanitizeMail(html, inlinePaths = new Map()) {
   const positions = new Map();
+  const inlined = new Set();
 
-  function sourceOf({ src = '', width, height }) {
-    const address = src.trim();
+  function pathOfInline(written) {
+    const contentId = [`<${unescape(written)}>`, written].find((id) => inlinePaths.has(id));
+    if (contentId) inlined.add(contentId);
+    return contentId && inlinePaths.get(contentId);
+  }
+
+  function sourceOf(given) {
+    const address = given.src?.trim() ?? '';
+    if (isHidden(given)) return {};
     if (/^cid:/i.test(address)) return { src: pathOfInline(address.slice('cid:'.length)) };
     if (EMBEDDED_IMAGE.test(address)) return { src: address };
-    const isTracker = parseInt(width) <= 2 || parseInt(height) <= 2;
+    const isTracker = pixelsOf(given, 'width') <= 2 || pixelsOf(given, 'height') <= 2;
     if (isTracker || !/^https?:\/\//i.test(address) || !URL.canParse(address)) return {};
     if (!positions.has(address)) positions.set(address, positions.size);
     return { 'data-remote': String(positions.get(address)) };
   }
 
   function transformImage(tagName, given) {
-    const attributes = { ...sourceOf(given), alt: given.alt, width: /^\d+(?=(px)?$)/.exec(given.width)?.[0] };
+    const attributes = {
+      ...sourceOf(given),
+      alt: given.alt,
+      width: pixelsOf(given, 'width'),
+      height: pixelsOf(given, 'height'),
+    };
     return { tagName, attribs: Object.fromEntries(Object.entries(attributes).filter(([, value]) => value)) };
   }
 
   const bodyHtml = sanitizeHtml(html, {
     allowedTags: [...WORDS, ...BLOCKS, ...TABLES, 'img'],
     allowedAttributes: {
-      '*': ['style'],
+      '*': ['style', 'align'],
       a: ['href'],
-      img: ['src', 'data-remote', 'alt', 'width'],
+      img: ['src', 'data-remote', 'alt', 'width', 'height'],
       ol: ['start'],
       td: ['colspan', 'rowspan'],
       th: ['colspan', 'rowspan'],
-      table: [{ name: 'role', values: ['presentation'] }],
+      table: ['border', { name: 'role', values: ['presentation'] }],
     },
     allowedStyles: { '*': STYLES },
     allowedSchemes: ['http', 'https', 'mailto', 'tel', 'inro'],
@@ -72,13 +93,16 @@ export function sanitizeMail(html, pathOfInline) {
     nestingLimit: 100,
     transformTags: {
       ...Object.fromEntries(OTHER_BLOCKS.split(' ').map((tag) => [tag, 'div'])),
-      a: (tagName, { href = '' }) => ({ tagName, attribs: URL.canParse(href) ? { href: href.trim() } : {} }),
+      a: (tagName, { href = '', ...attribs }) => ({
+        tagName,
+        attribs: URL.canParse(href) ? { href: href.trim(), ...attribs } : attribs,
+      }),
       font: (_tagName, { color }) => ({ tagName: 'span', attribs: color ? { style: `color:${color}` } : {} }),
       img: transformImage,
       p: (tagName, attribs) => ({ tagName: isMereLine(attribs) ? 'div' : tagName, attribs }),
     },
     exclusiveFilter: ({ tag, attribs }) =>
-      /display\s*:\s*none/i.test(attribs.style ?? '') || (tag === 'img' && !attribs.src && !attribs['data-remote']),
+      isHidden(attribs) || (tag === 'img' && !attribs.src && !attribs['data-remote']),
   });
-  return { bodyHtml, remoteImages: [...positions.keys()] };
+  return { bodyHtml, inlined, remoteImages: [...positions.keys()] };
 }

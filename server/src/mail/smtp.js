@@ -5,6 +5,7 @@ import SMTPConnection from 'nodemailer/lib/smtp-connection';
 import XOAuth2 from 'nodemailer/lib/xoauth2';
 import { AccountRejected } from '../connectors/index.js';
 import { Problem } from '../platform/problem.js';
+import { slicesOf } from './slices.js';
 
 const ACCOUNT_REFUSALS = [534, 535];
 
@@ -57,9 +58,9 @@ export async function transmit(call, { from, recipients, source }) {
   const envelope = { from, to: recipients, size: source.length };
   // nodemailer goes on with whoever was accepted, having noted the others in the envelope. It reads the mail only
   // after that, and a mail that never ends is never delivered.
-  function* sourceIfAllAccepted() {
+  async function* sourceIfAllAccepted() {
     if (envelope.rejected.length > 0) throw recipientsRefused(envelope);
-    yield source;
+    yield* slicesOf(source);
   }
   const content = Readable.from(sourceIfAllAccepted());
   try {

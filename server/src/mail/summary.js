@@ -3,13 +3,16 @@ import { LABEL_HEADER, readLabelHeader } from './labels.js';
 import { idOf } from './locations.js';
 import { filesOf, treeOf } from './parts.js';
 
+/** Where a draft notes which mail it goes on from. A mail that is sent has neither. */
+export const ORIGIN_HEADERS = { answeredId: 'x-inro-answers', forwardedId: 'x-inro-forwards' };
+
 export const SUMMARY_QUERY = {
   uid: true,
   flags: true,
   envelope: true,
   internalDate: true,
   bodyStructure: true,
-  headers: [LABEL_HEADER, 'references'],
+  headers: [LABEL_HEADER, 'references', ...Object.values(ORIGIN_HEADERS)],
 };
 
 export const addressesOf = (people = []) =>

@@ -1,24 +1,14 @@
 import assert from 'node:assert/strict';
-import { after, before, describe, it } from 'node:test';
+import { describe, it } from 'node:test';
 import { limits } from '@inro/rules/limits.js';
 import { outcome } from '../../helpers/http.js';
-import { startInro } from '../../helpers/inro.js';
-import { addMailCompany, labels, SITE_ID, startTestMailServer } from '../../helpers/mail.js';
+import { addMailCompany, labels, SITE_ID } from '../../helpers/mail.js';
 import { upload } from '../../helpers/viewer.js';
+import { company, inro, server } from './servers.js';
 
 const MAIL = { to: ['jun@partner.example'], cc: [], subject: 'お見積り', body: '一行目\n.\n二行目' };
 
 describe('sending mail', () => {
-  let inro, server, company;
-  before(async () => {
-    [inro, server] = await Promise.all([startInro(), startTestMailServer()]);
-    company = await addMailCompany(inro, server);
-  });
-  after(async () => {
-    await inro.stop();
-    await server.stop();
-  });
-
   const send = async (person, fields) => outcome(await person.post('/mail/send', { ...MAIL, ...fields }));
 
   it('refuses a mail without a mandatory label, and carries the label both ways', async () => {
@@ -70,32 +60,6 @@ describe('sending mail', () => {
     assert.deepEqual(mail.recipients, [...MAIL.to, 'quiet@far.example']);
     assert.ok(!mail.raw.includes('quiet@'));
     assert.deepEqual((await emi.openNewest('Sent')).bcc, ['quiet@far.example']);
-  });
-
-  it('keeps the thread, and marks the original as answered', async () => {
-    const emi = await company.addMailUser();
-    await emi.receive({ messageId: '<second@partner>', references: ['<first@partner>'], text: 'Well?' });
-    const original = await emi.openNewest();
-    await send(emi, { references: [...original.references, original.messageId], answeredId: original.id });
-    const [{ inReplyTo, references }] = await emi.delivered();
-    assert.deepEqual([inReplyTo, references], ['<second@partner>', ['<first@partner>', '<second@partner>']]);
-    assert.ok((await emi.openNewest()).answered);
-  });
-
-  it('keeps the formatting of a mail that is quoted whole, and sends nothing that the writer took out', async () => {
-    const emi = await company.addMailUser();
-    const chart = { cid: 'chart', filename: 'chart.png', content: 'png' };
-    await emi.receive({ html: '<p>Up by <b>28%</b></p><img src="cid:chart"><p>Margin: 4%</p>', attachments: [chart] });
-    const { id: forwardedId, bodyText, attachments } = await emi.openNewest();
-    const body = `<FYI>\n${bodyText}`;
-    await send(emi, { forwardedId, body, attachmentIds: [attachments[0].id] });
-    await send(emi, { forwardedId, body });
-    await send(emi, { forwardedId, body: body.replace('Margin: 4%', '') });
-
-    const [whole, withoutChart, edited] = await emi.delivered();
-    assert.match(whole.html, /&lt;FYI&gt;.*<b>28%<\/b>.*<img src="data:image\/png;base64,cG5n"/s);
-    assert.deepEqual([withoutChart.html.includes('<img'), withoutChart.attachments], [false, []]);
-    assert.ok(!edited.html && !edited.raw.includes('Margin'));
   });
 
   it("attaches files byte for byte, but not another person's, and not past the limit", async () => {

@@ -1,27 +1,20 @@
 import assert from 'node:assert/strict';
 import { once } from 'node:events';
 import { createServer } from 'node:net';
-import { after, before, describe, it } from 'node:test';
+import { before, describe, it } from 'node:test';
 import { limits } from '@inro/rules/limits.js';
 import { buildMail } from '../../../dev/systems/mail/buildMail.js';
 import { drawChart } from '../../../dev/systems/mail/pictures.js';
 import { outcome } from '../../helpers/http.js';
-import { addMailCompany, labels, startTestMailServer } from '../../helpers/mail.js';
-import { render, startConvertingInro } from '../../helpers/viewer.js';
+import { labels } from '../../helpers/mail.js';
+import { render } from '../../helpers/viewer.js';
+import { company, inro } from './servers.js';
 
 const source = (...lines) => Buffer.from(lines.join('\r\n'), 'latin1');
 
 describe('reading a mail', () => {
-  let inro, server, company, emi, png;
-  before(async () => {
-    [inro, server, png] = await Promise.all([startConvertingInro(), startTestMailServer(), drawChart()]);
-    company = await addMailCompany(inro, server);
-    emi = await company.addMailUser();
-  });
-  after(async () => {
-    await inro.stop();
-    await server.stop();
-  });
+  let emi;
+  before(async () => (emi = await company.addMailUser()));
 
   const opened = (mail) => emi.receive(mail).then(() => emi.openNewest());
 
@@ -55,6 +48,7 @@ describe('reading a mail', () => {
   });
 
   it('shows inline images, and opens attachments in the Viewer for their owner alone', async () => {
+    const png = await drawChart();
     const attachments = [
       { filename: 'inline.png', cid: 'chart@partner', content: png },
       { filename: 'chart.png', content: png },
@@ -140,7 +134,7 @@ describe('reading a mail', () => {
 
   it('fetches a remote image only when asked, and passes on nothing but an image of a bounded size', async (t) => {
     const answers = {
-      '/a.png': png,
+      '/a.png': await drawChart(),
       '/page': '<script></script>',
       '/huge': Buffer.alloc(limits.mailRemoteImageBytes + 1),
     };

@@ -3,7 +3,7 @@ import { describe, it } from 'node:test';
 import fc from 'fast-check';
 import { sanitizeMail } from '../../../server/src/mail/sanitize.js';
 
-const clean = (html) => sanitizeMail(html, () => undefined).bodyHtml;
+const clean = (html) => sanitizeMail(html).bodyHtml;
 
 const ACTIVE = [
   '<script>fetch("//leak.example")</script>',
@@ -44,7 +44,11 @@ describe('sanitising mail', () => {
   });
 
   it('drops hidden text and tracking pixels', () => {
-    const html = '<div style="display: none">Teaser</div>Text<img src="https://t.example/o" width="1" height="1">';
-    assert.deepEqual(sanitizeMail(html), { bodyHtml: 'Text', remoteImages: [] });
+    const unseen = ['width="1" height="1"', 'style="width:1px;height:1px"', 'style="display:none !important"'];
+    const { bodyHtml, remoteImages } = sanitizeMail(
+      `<div style="display: none !important">Teaser</div><a href="https://t.example" style="display:none">Trap</a>Text` +
+        unseen.map((attributes) => `<img src="https://t.example/o" ${attributes}>`).join(''),
+    );
+    assert.deepEqual([bodyHtml, remoteImages], ['Text', []]);
   });
 });

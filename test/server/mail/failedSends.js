@@ -2,14 +2,14 @@ import assert from 'node:assert/strict';
 import { after, before, describe, it } from 'node:test';
 import { smtpRefusal } from '../../../dev/systems/mail/mailServer.js';
 import { httpClient, outcome } from '../../helpers/http.js';
-import { startInro } from '../../helpers/inro.js';
 import { addMailCompany, startTestMailServer } from '../../helpers/mail.js';
 import { startRelay } from '../../helpers/mailRelay.js';
+import { inro } from './servers.js';
 
 const MAIL = { to: ['jun@partner.example'], subject: 'Order', body: 'Forty cases', clientId: 'order' };
 
 describe('a send that goes wrong', () => {
-  let inro, server, imap, smtp, company;
+  let server, imap, smtp, company;
   let onNextMail;
   before(async () => {
     function onMessage(mail) {
@@ -17,14 +17,11 @@ describe('a send that goes wrong', () => {
       onNextMail = undefined;
       return handle?.(mail);
     }
-    [inro, server] = await Promise.all([startInro(), startTestMailServer({ smtp: { onMessage } })]);
+    server = await startTestMailServer({ smtp: { onMessage } });
     [imap, smtp] = await Promise.all([startRelay(server.imapUrl), startRelay(server.smtpUrl)]);
     company = await addMailCompany(inro, { ...server, imapUrl: imap.url, smtpUrl: smtp.url });
   });
-  after(async () => {
-    await inro.stop();
-    await Promise.all([imap.stop(), smtp.stop(), server.stop()]);
-  });
+  after(() => Promise.all([imap.stop(), smtp.stop(), server.stop()]));
 
   const send = (person, fields) => person.post('/mail/send', { ...MAIL, ...fields });
   const counts = async (person) => ({

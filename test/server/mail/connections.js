@@ -5,25 +5,21 @@ import { checkImap } from '../../../server/src/mail/imap.js';
 import { withSmtpConnection } from '../../../server/src/mail/smtp.js';
 import { eventually } from '../../helpers/eventually.js';
 import { outcome } from '../../helpers/http.js';
-import { startInro } from '../../helpers/inro.js';
 import { addMailCompany, startTestMailServer } from '../../helpers/mail.js';
 import { startRelay } from '../../helpers/mailRelay.js';
+import { inro, server as plain } from './servers.js';
 
 const MAIL = { to: ['jun@partner.example'] };
 
 describe('connections to the mail server', () => {
-  let inro, plain, selfSigned;
+  let selfSigned;
   before(async () => {
-    [inro, plain, selfSigned] = await Promise.all([
-      startInro(),
-      startTestMailServer(),
-      startTestMailServer({ plugins: ['STARTTLS'], smtp: { disabledCommands: [], allowInsecureAuth: false } }),
-    ]);
+    selfSigned = await startTestMailServer({
+      plugins: ['STARTTLS'],
+      smtp: { disabledCommands: [], allowInsecureAuth: false },
+    });
   });
-  after(async () => {
-    await inro.stop();
-    await Promise.all([plain.stop(), selfSigned.stop()]);
-  });
+  after(() => selfSigned.stop());
 
   const inbox = async (person) => outcome(await person.get('/mail/messages'));
 

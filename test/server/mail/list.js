@@ -1,22 +1,12 @@
 import assert from 'node:assert/strict';
-import { after, before, describe, it } from 'node:test';
+import { describe, it } from 'node:test';
 import { outcome } from '../../helpers/http.js';
-import { startInro } from '../../helpers/inro.js';
-import { addMailCompany, labels, startTestMailServer, subjectsOf } from '../../helpers/mail.js';
+import { labels, subjectsOf } from '../../helpers/mail.js';
+import { company, inro } from './servers.js';
 
 const numbered = (count) => Array.from({ length: count }, (_, index) => `Mail ${index + 1}`);
 
 describe('the mail list', () => {
-  let inro, server, company;
-  before(async () => {
-    [inro, server] = await Promise.all([startInro(), startTestMailServer()]);
-    company = await addMailCompany(inro, server);
-  });
-  after(async () => {
-    await inro.stop();
-    await server.stop();
-  });
-
   it('gives sender, subject, preview, time and label without marking anything read', async () => {
     const emi = await company.addMailUser();
     const date = new Date('2026-03-02T01:02:03Z');

@@ -1,10 +1,12 @@
-import { DomUtils, parseDocument } from 'htmlparser2';
+import { parseDocument } from 'htmlparser2';
+import { dataRowsOf } from './htmlTables.js';
 import { createTextFlow } from './textFlow.js';
 
 const DEEPEST_INDENT = 5;
-const MOST_COLUMNS = 50;
 
 const MARKS = {
+  // A cell that centres a table does not centre the text in it.
+  table: { align: undefined },
   b: { bold: true },
   strong: { bold: true },
   th: { bold: true },
@@ -24,19 +26,22 @@ const MARKS = {
   ...Object.fromEntries(['h3', 'h4', 'h5', 'h6'].map((tag) => [tag, { bold: true }])),
 };
 
+const aligned = (side) => ({ align: ['center', 'right'].find((known) => known === side.toLowerCase()) });
+
 const STYLE_MARKS = {
   color: (color) => ({ color }),
   'font-weight': (weight) => ({ bold: weight === 'bold' || weight >= 600 }),
   'font-style': () => ({ italic: true }),
   'text-decoration': (line) => ({ line }),
-  'text-align': (align) => ({ align }),
+  'text-align': aligned,
   'white-space': () => ({ keepsSpaces: true }),
 };
 
 function marksOf({ name, attribs }, inherited) {
   const styles = [...(attribs.style ?? '').matchAll(/([\w-]+):([^;!]+)/g)];
   const styled = styles.map(([, property, value]) => STYLE_MARKS[property]?.(value.trim()));
-  return Object.assign({}, inherited, MARKS[name], attribs.href && { href: attribs.href }, ...styled);
+  const { align, href } = attribs;
+  return Object.assign({}, inherited, align && aligned(align), MARKS[name], href && { href }, ...styled);
 }
 
 function lineEndsAround(name) {
@@ -44,32 +49,12 @@ function lineEndsAround(name) {
   return /^(div|ul|ol|li|blockquote|table|tr|td|th)$/.test(name) ? 1 : 0;
 }
 
-const childrenNamed = (node, pattern) => node.children.filter(({ name }) => pattern.test(name));
-
-/** The cells of a table of data, by row. Newsletters use tables for layout; those give null, and are stacked. */
-function dataRowsOf(table) {
-  if (table.attribs.role || DomUtils.existsOne(({ name }) => /^(table|img)$/.test(name), table.children)) return null;
-  const rows = DomUtils.getElementsByTagName('tr', table).map((row) => childrenNamed(row, /^t[dh]$/));
-  const fits = rows.every((cells) => cells.length <= MOST_COLUMNS);
-  const isGrid = rows.length > 1 && rows.filter((cells) => cells.length > 1).length >= rows.length / 2;
-  return fits && isGrid ? rows : null;
-}
-
 function tableOf(dataRows, marks, depth) {
-  const coveredUntil = [];
-  const rows = dataRows.map((cells, row) => {
-    let next = 0;
-    return cells.map((cell) => {
-      while (coveredUntil[next] > row) next += 1;
-      const column = next;
-      const span = Math.max(1, Math.min(parseInt(cell.attribs.colspan) || 1, MOST_COLUMNS - column));
-      for (; next < column + span; next += 1)
-        coveredUntil[next] = next < MOST_COLUMNS && row + Number(cell.attribs.rowspan);
-      const blocks = blocksOf(cell.children, marksOf(cell, { ...marks, variant: 'caption' }), depth);
-      return { column, span, length: DomUtils.textContent(cell).trim().length, blocks };
-    });
+  const drawn = ({ cell, ...place }) => ({
+    ...place,
+    blocks: blocksOf(cell.children, marksOf(cell, { ...marks, variant: 'caption' }), depth),
   });
-  return { type: 'table', columns: coveredUntil.length, rows };
+  return { type: 'table', rows: dataRows.map((cells) => cells.map(drawn)) };
 }
 
 function blocksOf(nodes, outerMarks, depth) {
@@ -85,8 +70,9 @@ function blocksOf(nodes, outerMarks, depth) {
     if (name === 'br') return flow.addLineEnd();
     if (name === 'hr') return flow.add({ type: 'rule' });
     if (name === 'img') {
-      const { src, alt, width, 'data-remote': remote } = attribs;
-      return flow.add({ type: 'image', src, remote, alt, width: Number(width) || undefined, href: marks.href });
+      const { src, alt, width, height, 'data-remote': remote } = attribs;
+      const image = { src, remote, alt, width: Number(width), height: Number(height), href: marks.href };
+      return flow.addImage(image, inherited.align);
     }
     if (dataRows) return flow.add(tableOf(dataRows, marks, depth));
     if (name === 'blockquote' && depth < DEEPEST_INDENT) return indented({ type: 'quote' });
@@ -105,7 +91,7 @@ function blocksOf(nodes, outerMarks, depth) {
 }
 
 /**
- * Sanitised mail HTML as blocks for the app's own views: `text`, `image`, `rule`, `quote`, `item` and `table`.
+ * Sanitised mail HTML as blocks for the app's own views: `text`, `images`, `rule`, `quote`, `item` and `table`.
  * No web view is involved, so a mail can run nothing, fetch nothing and leave nothing on disk.
  */
 export const htmlBlocks = (html) => blocksOf(parseDocument(html).children, {}, 0);

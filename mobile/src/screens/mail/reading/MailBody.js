@@ -5,26 +5,27 @@ import { remoteImagePathOf } from '../../../api/mail.js';
 import { Button } from '../../../components/Button.js';
 import { Card } from '../../../components/Card.js';
 import { Text } from '../../../components/Text.js';
+import { firstPieces } from '../../../mail/firstPieces.js';
 import { htmlBlocks } from '../../../mail/htmlBlocks.js';
 import { makeStyles } from '../../../theme/index.js';
-import { MailImage } from './MailImage.js';
+import { MailImages } from './MailImages.js';
 import { MailTable } from './MailTable.js';
 import { MailText } from './MailText.js';
 
-const BLOCKS_AT_ONCE = 100;
+const PIECES_AT_ONCE = 800;
 
 export function MailBody({ mail, showsRemote }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const blocks = useMemo(() => htmlBlocks(mail.bodyHtml), [mail.bodyHtml]);
-  const [shown, setShown] = useState(BLOCKS_AT_ONCE);
+  const whole = useMemo(() => htmlBlocks(mail.bodyHtml), [mail.bodyHtml]);
+  const [shown, setShown] = useState(PIECES_AT_ONCE);
+  const { blocks, isMore } = firstPieces(whole, shown);
+  const sourceOf = ({ src, remote }) => src ?? (showsRemote && remoteImagePathOf(mail.id, remote));
 
   function renderBlock(block, key) {
     switch (block.type) {
-      case 'image': {
-        const src = block.src ?? (showsRemote && remoteImagePathOf(mail.id, block.remote));
-        return <MailImage key={key} {...block} src={src} />;
-      }
+      case 'images':
+        return <MailImages key={key} {...block} sourceOf={sourceOf} />;
       case 'table':
         return <MailTable key={key} {...block} renderBlock={renderBlock} />;
       case 'rule':
@@ -50,12 +51,10 @@ export function MailBody({ mail, showsRemote }) {
   return (
     <Card padded>
       <View style={styles.body}>
-        {blocks.slice(0, shown).map(renderBlock)}
+        {blocks.map(renderBlock)}
         {blocks.length === 0 && <Text tone="secondary">{t('mail.noText')}</Text>}
       </View>
-      {blocks.length > shown && (
-        <Button kind="tonal" label={t('mail.showMore')} onPress={() => setShown(shown + BLOCKS_AT_ONCE)} />
-      )}
+      {isMore && <Button kind="tonal" label={t('mail.showMore')} onPress={() => setShown(shown + PIECES_AT_ONCE)} />}
     </Card>
   );
 }

@@ -1,25 +1,16 @@
+import { useState } from 'react';
 import { ScrollView, View } from 'react-native';
+import { CELL_PADDING, columnWidths, sum } from '../../../mail/columnWidths.js';
 import { makeStyles } from '../../../theme/index.js';
 
-const LETTER_WIDTH = 9;
-const CELL_PADDING = 8;
-const NARROWEST = 64;
-const WIDEST = 200;
-
-function columnWidths(columns, rows) {
-  const widths = Array(columns).fill(NARROWEST);
-  for (const { column, span, length } of rows.flat()) {
-    const wanted = Math.min(WIDEST, length * LETTER_WIDTH + 2 * CELL_PADDING);
-    if (span === 1) widths[column] = Math.max(widths[column], wanted);
-  }
-  return widths;
-}
+const BORDER = 1;
 
 /** A table of data keeps its columns, and scrolls sideways where the screen is too narrow for them. */
-export function MailTable({ columns, rows, renderBlock }) {
+export function MailTable({ rows, renderBlock }) {
   const styles = useStyles();
-  const widths = columnWidths(columns, rows);
-  const widthOf = (from, to) => widths.slice(from, to).reduce((sum, width) => sum + width, 0);
+  const [available, setAvailable] = useState(0);
+  const widths = columnWidths(rows, available - 2 * BORDER);
+  const widthOf = (from, to) => sum(widths.slice(from, to));
 
   function renderCell({ column, span, blocks }, position, cells) {
     const previous = cells[position - 1] ?? { column: 0, span: 0 };
@@ -35,7 +26,12 @@ export function MailTable({ columns, rows, renderBlock }) {
   }
 
   return (
-    <ScrollView horizontal tabIndex={0} persistentScrollbar>
+    <ScrollView
+      horizontal
+      tabIndex={0}
+      persistentScrollbar
+      onLayout={({ nativeEvent }) => setAvailable(nativeEvent.layout.width)}
+    >
       <View role="table" style={styles.table}>
         {rows.map((cells, row) => (
           <View key={row} role="row" style={[styles.row, row > 0 && styles.ruled]}>
@@ -48,7 +44,7 @@ export function MailTable({ columns, rows, renderBlock }) {
 }
 
 const useStyles = makeStyles(({ colors, radius }) => ({
-  table: { borderWidth: 1, borderColor: colors.border, borderRadius: radius.small },
+  table: { borderWidth: BORDER, borderColor: colors.border, borderRadius: radius.small },
   row: { flexDirection: 'row' },
   ruled: { borderTopWidth: 1, borderTopColor: colors.softBorder },
   cell: { gap: 4, paddingHorizontal: CELL_PADDING, paddingVertical: 6 },

@@ -1,3 +1,4 @@
+import { useFocusEffect } from 'expo-router';
 import { useEffect } from 'react';
 import { View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
@@ -10,15 +11,28 @@ import { Banner } from './Banner.js';
 
 const SHOWN_MS = 6000;
 
-const toastsOf = oncePer(() => createStore((set) => ({ toast: null, show: (toast) => set({ toast }) })));
+const toastsOf = oncePer(() =>
+  createStore((set) => ({
+    toast: null,
+    bars: 0,
+    show: (toast) => set({ toast }),
+    addBar() {
+      set(({ bars }) => ({ bars: bars + 1 }));
+      return () => set(({ bars }) => ({ bars: bars - 1 }));
+    },
+  })),
+);
 
 /** Gives `show({message, icon?, action?: {label, onPress}})`. */
 export const useToast = () => toastsOf(useWorkspace()).getState().show;
 
+/** For a bar of controls along the bottom of a screen: while it shows, toasts stay above it. */
+export const useToastsAbove = () => useFocusEffect(toastsOf(useWorkspace()).getState().addBar);
+
 export function ToastHost() {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
-  const { toast, show } = useStore(toastsOf(useWorkspace()));
+  const { toast, bars, show } = useStore(toastsOf(useWorkspace()));
   useEffect(() => {
     const timer = toast && setTimeout(() => show(null), SHOWN_MS);
     return () => clearTimeout(timer);
@@ -30,7 +44,7 @@ export function ToastHost() {
     toast.action.onPress();
   }
   return (
-    <View style={[styles.host, { marginBottom: bottom }]}>
+    <View style={[styles.host, bars > 0 && styles.aboveBar, { marginBottom: bottom }]}>
       <KeyboardStickyView>
         <Banner
           {...toast}
@@ -44,6 +58,7 @@ export function ToastHost() {
 }
 
 const useStyles = makeStyles(({ size, space }) => ({
-  host: { position: 'absolute', left: space.gutter, right: space.gutter, bottom: size.tabBar + 2 * space.gutter },
+  host: { position: 'absolute', left: space.gutter, right: space.gutter, bottom: space.gutter },
+  aboveBar: { bottom: size.tabBar + 2 * space.gutter },
   toast: { minHeight: size.control },
 }));

@@ -3,6 +3,7 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Badge } from '../components/Badge.js';
 import { Icon } from '../components/Icon.js';
 import { Text } from '../components/Text.js';
+import { useToastsAbove } from '../components/Toast.js';
 import { Touchable } from '../components/Touchable.js';
 import { makeStyles } from '../theme/index.js';
 import { EdgeHandle, MenuButton } from './menu/MenuTriggers.js';
@@ -40,14 +41,10 @@ function Tab({ place, selected, onPress }) {
   );
 }
 
-/** A screen hides it with the navigation option `tabBarStyle: {display: 'none'}`. */
-export function TabBar({ state, descriptors, navigation, insets }) {
+function Capsule({ route, navigation, insets }) {
   const styles = useStyles();
   const places = [useHome(), ...tabsAmong(usePlaces())];
-  const typing = useKeyboardState((keyboard) => keyboard.isVisible);
-  const route = state.routes[state.index];
-  if (typing) return null;
-  if (descriptors[route.key].options.tabBarStyle?.display === 'none') return <EdgeHandle />;
+  useToastsAbove();
 
   const tabs = places.map((place) => (
     <Tab
@@ -69,6 +66,14 @@ export function TabBar({ state, descriptors, navigation, insets }) {
       </View>
     </View>
   );
+}
+
+/** A screen hides it with the navigation option `tabBarStyle: {display: 'none'}`. */
+export function TabBar({ state, descriptors, navigation, insets }) {
+  const route = state.routes[state.index];
+  if (useKeyboardState((keyboard) => keyboard.isVisible)) return null;
+  if (descriptors[route.key].options.tabBarStyle?.display === 'none') return <EdgeHandle />;
+  return <Capsule route={route} navigation={navigation} insets={insets} />;
 }
 
 const useStyles = makeStyles(({ colors, radius, size, space }) => ({

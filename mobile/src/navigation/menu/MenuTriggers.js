@@ -10,6 +10,8 @@ import { motion, size } from '../../theme/tokens.js';
 import { targetAt } from './layout.js';
 import { useMenuActions, useMenuLayout } from './useMenu.js';
 
+const HANDLE_HEIGHT = 2 * size.touch;
+
 /** A slide chooses a place when it ends. A tap, or a hold without moving, leaves the menu open for another tap. */
 function MenuTrigger({ from, layout: { targets, start }, style, children }) {
   const { t } = useTranslation();
@@ -51,34 +53,34 @@ export function MenuButton() {
   );
 }
 
-/** Reaches the menu where the tab bar is hidden. What shows of it fits in a card's margin, so it hides no text. */
+/** Reaches the menu where the tab bar is hidden. It keeps to the page's gutter, so it takes no control's taps. */
 export function EdgeHandle() {
   const styles = useStyles();
   const layout = useMenuLayout('edge');
   const { right } = useSafeAreaInsets();
   if (useKeyboardState((keyboard) => keyboard.isVisible)) return null;
   return (
-    <MenuTrigger from="edge" layout={layout} style={[styles.handle, { right, top: layout.start.y - size.touch / 2 }]}>
-      <View style={styles.tab}>
-        <Icon name="dots-circle" size={16} tone="onFill" />
-      </View>
+    <MenuTrigger
+      from="edge"
+      layout={layout}
+      style={[styles.handle, { right, top: layout.start.y - HANDLE_HEIGHT / 2 }]}
+    >
+      <View style={styles.grip} />
     </MenuTrigger>
   );
 }
 
-const useStyles = makeStyles(({ colors, radius }) => ({
+const useStyles = makeStyles(({ colors, radius, space }) => ({
   target: { flex: 1, alignItems: 'center', justifyContent: 'center' },
   slot: { width: '20%' },
   circle: { padding: 9, borderRadius: radius.round, backgroundColor: colors.primary },
-  handle: { position: 'absolute', width: size.touch, height: size.touch },
-  tab: {
-    flex: 1,
+  handle: { position: 'absolute', width: space.gutter, height: HANDLE_HEIGHT },
+  grip: {
     alignSelf: 'flex-end',
-    justifyContent: 'center',
-    paddingLeft: 3,
-    paddingRight: 1,
-    borderTopLeftRadius: radius.control,
-    borderBottomLeftRadius: radius.control,
-    backgroundColor: colors.primary,
+    width: 6,
+    height: '66%',
+    borderTopLeftRadius: radius.small,
+    borderBottomLeftRadius: radius.small,
+    backgroundColor: colors.accent,
   },
 }));

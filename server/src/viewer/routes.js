@@ -6,7 +6,7 @@ import { followJob, startRender, toRenderJob } from './jobs.js';
 import { pageImage } from './pages.js';
 import { submitPassword } from './passwords.js';
 
-const TYPES_BY_FIRST_BYTE = { 0xff: 'jpeg', 0x89: 'png' };
+const JPEG_START = 0xff;
 
 export const routes = [
   {
@@ -34,7 +34,7 @@ export const routes = [
     query: z.object({ width: z.coerce.number().pipe(z.literal(pageWidths)).default(pageWidths[0]) }),
     async handle({ services, actor, params, query, res }) {
       const image = await pageImage(services, actor, { id: params.id, page: Number(params.page), ...query });
-      res.type(TYPES_BY_FIRST_BYTE[image[0]] ?? 'webp').send(image);
+      res.type(image[0] === JPEG_START ? 'jpeg' : 'png').send(image);
     },
   },
   {

@@ -2,7 +2,7 @@ import { FAILURE_REPORTER } from '@inro/rules/pageScripts.js';
 import escapeHtml from 'escape-html';
 import { toProblem } from '../platform/http/errors.js';
 import { languageOf, markup, renderPage } from '../platform/http/page.js';
-import { contributions } from '../platform/process.js';
+import { contributions, perProcess } from '../platform/process.js';
 
 const WORDS = {
   site_not_permitted: {
@@ -48,11 +48,13 @@ const REASONS = {
 };
 
 /** The scripts that an entry point wants first in every page that the browser gets from this server. */
-export const addedScripts = (services) => contributions(services, 'pageScripts');
+export const addedScripts = perProcess((services) => contributions(services, 'pageScripts'));
+
+const headerEditsOf = perProcess((services) => contributions(services, 'pageHeaderEdits'));
 
 /** Lets an entry point have the last word on a page's headers. */
 export const editPageHeaders = (services, headers) =>
-  contributions(services, 'pageHeaderEdits').reduce((edited, edit) => edit(edited), headers);
+  headerEditsOf(services).reduce((edited, edit) => edit(edited), headers);
 
 export const PAGE_HEADERS = { 'content-type': 'text/html; charset=utf-8', 'cache-control': 'no-store' };
 

@@ -2,6 +2,7 @@ import { createHash } from 'node:crypto';
 import { appForPath, companyApps, reachableSources, usesGateway } from '@inro/rules/companyApps.js';
 import { LRUCache } from 'lru-cache';
 import { perProcess } from '../platform/process.js';
+import { confiningPolicy } from './gateway/csp.js';
 import { createOriginSwap } from './gateway/originSwap.js';
 
 const LABEL_LENGTH = 24;
@@ -23,6 +24,7 @@ function mapSites(services, { tenant, policy }) {
   });
   const byGatewayOrigin = new Map(apps.map((app) => [app.gatewayOrigin, []]));
   apps.forEach((app) => byGatewayOrigin.get(app.gatewayOrigin).push(app));
+  const reachable = reachableSources(policy, [services.settings.publicUrl, ...byGatewayOrigin.keys()]);
   return {
     apps,
     appAt: (gatewayOrigin, path = '/') => appForPath(byGatewayOrigin.get(gatewayOrigin) ?? [], path),
@@ -31,7 +33,8 @@ function mapSites(services, { tenant, policy }) {
       apps.map((app) => [app.gatewayOrigin, app.origin]),
       { percentEncoded: true },
     ),
-    reachable: reachableSources(policy, [services.settings.publicUrl, ...byGatewayOrigin.keys()]),
+    reachable,
+    confiningPolicy: confiningPolicy(reachable),
   };
 }
 

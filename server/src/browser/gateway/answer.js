@@ -3,10 +3,9 @@ import { CLIPBOARD_GUARD } from '@inro/rules/pageScripts.js';
 import { Problem } from '../../platform/problem.js';
 import { addedScripts, answerFailure, editPageHeaders } from '../pages.js';
 import { answerHeaders, isRedirect } from './answerHeaders.js';
-import { adaptPolicy, confiningPolicy } from './csp.js';
+import { adaptPolicy } from './csp.js';
 import { isDownload, refuseDownload } from './downloads.js';
-import { decodingInto, encodingInto, encodingsFor } from './encoding.js';
-import { rewritingInto } from './rewrite.js';
+import { answerRewritten } from './rewrittenAnswer.js';
 
 const HTML = /^(text\/html|application\/xhtml\+xml)$/;
 const WITH_LINKS = /^text\/(html|css)$|[/+](xml|json)$|(java|ecma)script$/;
@@ -24,12 +23,12 @@ function pageHeaders({ services, sites }, headers, scripts) {
     .split(',')
     .filter(Boolean);
   const adapted = own.map((policy) => adaptPolicy(policy, sites.apps, scripts));
-  headers['content-security-policy'] = [...adapted, confiningPolicy(sites)];
+  headers['content-security-policy'] = [...adapted, sites.confiningPolicy];
   return editPageHeaders(services, headers);
 }
 
 function startAnswer(exchange, res, status, upstream, cookies) {
-  const { services, req, actor, sites, app } = exchange;
+  const { services, req, actor, app } = exchange;
   const type = mediaTypeOf(upstream);
   if (status === 401 && app.options.signOn !== 'none' && req.headers['sec-fetch-mode'] === 'navigate') {
     throw new Problem('connector_unauthorized', { connectorId: app.id });
@@ -46,15 +45,14 @@ function startAnswer(exchange, res, status, upstream, cookies) {
   const guards = actor.policy.copyPasteAllowed ? [] : [CLIPBOARD_GUARD];
   const scripts = isPage && isHtml ? [...guards, ...addedScripts(services)] : [];
   if (isPage || WORKER_DESTINATIONS.includes(destination)) headers = pageHeaders(exchange, headers, scripts);
-  if (!hasBody || status === 206 || !WITH_LINKS.test(type)) return res.writeHead(status, headers);
-
-  const { 'content-length': _length, 'content-encoding': received, ...rewritten } = headers;
-  const [encoding] = encodingsFor(req);
-  if (encoding) rewritten['content-encoding'] = encoding;
-  res.writeHead(status, rewritten);
-  const breakOff = () => res.destroy();
-  const rewriter = rewritingInto(encodingInto(res, encoding, breakOff), { sites, isHtml, scripts });
-  return decodingInto(rewriter, received, breakOff);
+  if (hasBody && status !== 206 && WITH_LINKS.test(type)) {
+    const mayRemember = req.method === 'GET' && !/no-store/i.test(upstream['cache-control']);
+    return answerRewritten(exchange, res, { status, headers, mayRemember, isHtml, scripts });
+  }
+  res.writeHead(status, headers);
+  // A page counts an event stream as open from its headers, however late the first event is.
+  if (type === 'text/event-stream') res.flushHeaders();
+  return res;
 }
 
 /** Starts the answer to the page, and gives the stream that takes the app's body. */

@@ -39,7 +39,7 @@ export function adaptPolicy(policy, apps, scripts) {
 }
 
 /** The gateway's own policy, which a browser applies on top of the app's: nothing off the allowlist. */
-export function confiningPolicy({ reachable }) {
+export function confiningPolicy(reachable) {
   const forms = reachable.filter((source) => source.startsWith('http'));
   return `default-src 'unsafe-inline' 'unsafe-eval' data: blob: ${reachable.join(' ')}; form-action ${forms.join(' ')}`;
 }

@@ -1,5 +1,5 @@
 import { unescape } from 'node:querystring';
-import { PassThrough } from 'node:stream';
+import { PassThrough, pipeline } from 'node:stream';
 import { HOUR, limits, SECOND } from '@inro/rules/limits.js';
 import libmime from 'libmime';
 import { extension } from 'mime-types';
@@ -10,7 +10,7 @@ import { storeFile } from '../../files/index.js';
 import { Problem } from '../../platform/problem.js';
 import { perProcess } from '../../platform/process.js';
 import { answerFailure } from '../pages.js';
-import { decodingInto } from './encoding.js';
+import { decodingSteps } from './encoding.js';
 
 const SHOWN =
   /^(text\/(html|plain|css|event-stream|vtt)$|image\/(?!tiff)|audio\/|video\/|$)|(json|[/+]xml|(java|ecma)script)$/;
@@ -51,12 +51,10 @@ async function keepForViewer({ services, req, visit, actor }, body, type, upstre
   if (visit.isKeepingFile || upstream['content-range']) return {};
   visit.isKeepingFile = true;
   try {
-    if (
-      !(await allowanceOf(services)
-        .consume(actor.user.id)
-        .catch(() => null))
-    )
-      return {};
+    const allowed = await allowanceOf(services)
+      .consume(actor.user.id)
+      .catch(() => null);
+    if (!allowed) return {};
     const chunks = [];
     let size = 0;
     for await (const chunk of body) {
@@ -88,8 +86,9 @@ async function refuse(exchange, res, outcome) {
 
 /** Gives the stream that takes the file. No byte of it goes to the page; the app is told, to offer the viewer. */
 export function refuseDownload(exchange, res, type, upstream) {
-  const body = new PassThrough();
-  const sink = decodingInto(body, upstream['content-encoding'], () => body.destroy());
+  const sink = new PassThrough();
+  const decoders = decodingSteps(upstream['content-encoding']).map((step) => step.stream());
+  const body = pipeline(sink, ...decoders, new PassThrough(), () => {});
   res.on('close', () => body.destroy());
   keepForViewer(exchange, body, type, upstream)
     .catch((error) => exchange.services.log.warn({ error }, 'a refused download was not kept'))

@@ -1,11 +1,10 @@
-import { Writable } from 'node:stream';
 import zlib from 'node:zlib';
 import { Problem } from '../../platform/problem.js';
 
 const { BROTLI_OPERATION_FLUSH, BROTLI_PARAM_LGWIN, BROTLI_PARAM_QUALITY, Z_SYNC_FLUSH } = zlib.constants;
 
-// Up to this size, coding a body on the spot takes about a millisecond.
-const WHOLE_BYTES = 256 * 1024;
+/** Up to this size, coding a body on the spot takes a few milliseconds. */
+export const WHOLE_BYTES = 512 * 1024;
 const chunkSize = 64 * 1024;
 
 const decoder = (whole, stream) => ({
@@ -14,12 +13,13 @@ const decoder = (whole, stream) => ({
 });
 
 const DECODERS = new Map([
-  ['gzip', decoder(zlib.unzipSync, zlib.createUnzip)],
-  ['deflate', decoder(zlib.unzipSync, zlib.createUnzip)],
-  ['br', decoder(zlib.brotliDecompressSync, zlib.createBrotliDecompress)],
+  ['identity', []],
+  ['gzip', [decoder(zlib.unzipSync, zlib.createUnzip)]],
+  ['deflate', [decoder(zlib.unzipSync, zlib.createUnzip)]],
+  ['br', [decoder(zlib.brotliDecompressSync, zlib.createBrotliDecompress)]],
 ]);
 
-const params = { [BROTLI_PARAM_QUALITY]: 1, [BROTLI_PARAM_LGWIN]: 18 };
+const params = { [BROTLI_PARAM_QUALITY]: 1, [BROTLI_PARAM_LGWIN]: 16 };
 
 // Streams flush each chunk, so that a page which arrives slowly still shows as it comes.
 const ENCODERS = {
@@ -37,56 +37,11 @@ const ENCODERS = {
 export const encodingsFor = (req) =>
   (req.headers['accept-encoding']?.match(/\b(br|gzip)\b(?!;\s*q=0(?!\.\d*[1-9]))/g) ?? []).sort();
 
-/** zlib's streams work on other threads, and the trips cost more than a small body that arrives all at once. */
-function codingInto(sink, codec, onError) {
-  const chunks = [];
-  let size = 0;
-  let stream;
-  let waiting;
-
-  function startStream() {
-    clearImmediate(waiting);
-    stream = codec.stream().on('error', onError);
-    stream.pipe(sink);
-    chunks.splice(0).forEach((chunk) => stream.write(chunk));
-    return stream;
-  }
-
-  function codeWhole() {
-    try {
-      return codec.whole(Buffer.concat(chunks));
-    } catch {
-      // Too large after all, or damaged, which the stream will report.
-      return null;
-    }
-  }
-
-  return new Writable({
-    write(chunk, _encoding, done) {
-      if (stream) return void (stream.write(chunk) ? done() : stream.once('drain', done));
-      chunks.push(chunk);
-      size += chunk.length;
-      if (size > WHOLE_BYTES) startStream();
-      else waiting ??= setImmediate(startStream);
-      done();
-    },
-    final(done) {
-      clearImmediate(waiting);
-      const coded = !stream && codeWhole();
-      if (coded) sink.end(coded);
-      else (stream ?? startStream()).end();
-      done();
-    },
-  });
+/** The steps that undo a Content-Encoding. A step changes a `whole` body, or gives a `stream` that does the same. */
+export function decodingSteps(encoding) {
+  const steps = DECODERS.get(String(encoding || 'identity').toLowerCase());
+  if (!steps) throw new Problem('connector_unavailable');
+  return steps;
 }
 
-/** A stream that takes a body in this Content-Encoding, and writes it plain into `sink`. */
-export function decodingInto(sink, encoding, onError) {
-  if (!encoding || encoding === 'identity') return sink;
-  const codec = DECODERS.get(String(encoding).toLowerCase());
-  if (!codec) throw new Problem('connector_unavailable');
-  return codingInto(sink, codec, onError);
-}
-
-export const encodingInto = (sink, encoding, onError) =>
-  encoding ? codingInto(sink, ENCODERS[encoding], onError) : sink;
+export const encodingSteps = (encoding) => (encoding ? [ENCODERS[encoding]] : []);

@@ -1,4 +1,3 @@
-import { buffer } from 'node:stream/consumers';
 import { limits } from '@inro/rules/limits.js';
 import { encodingsFor } from './encoding.js';
 import { identityFor, identityHeaderOf } from './identity.js';
@@ -38,7 +37,7 @@ export async function upstreamRequest(exchange) {
   let body = length > 0 || req.headers['transfer-encoding'] ? req : null;
   // A rewritten link that comes back in a saved form must not stay in the app's data as a gateway address.
   if (length > 0 && length <= limits.jsonBodyBytes && TEXT_BODY.test(headers['content-type'])) {
-    body = Buffer.from(sites.toReal((await buffer(req)).toString('latin1')), 'latin1');
+    body = Buffer.from(sites.toReal(Buffer.concat(await req.toArray()).toString('latin1')), 'latin1');
     headers['content-length'] = String(body.length);
   }
   return { origin: app.origin, method: req.method, path, headers, body };

@@ -1,7 +1,9 @@
-import { Writable } from 'node:stream';
+import { Transform } from 'node:stream';
 import { parseUrl } from '@inro/rules/hosts.js';
 
 const MOST_HELD = 4096;
+// V8 takes several times as long over the bytes of a much longer string.
+const SLICE_BYTES = 48 * 1024;
 
 // Whatever must stay ahead of a script: byte-order mark, XML declaration, comments, doctype, <html> and <head>.
 const PROLOGUE =
@@ -31,16 +33,13 @@ function safeLength(text, isHtml) {
   return length;
 }
 
-/**
- * A stream that writes text into `sink` with links turned to the gateway, and with `scripts` first in the page.
- * It reads bytes as latin1, which leaves every ASCII-compatible encoding intact, Shift_JIS included.
- */
-export function rewritingInto(sink, { sites, isHtml, scripts }) {
+/** Gives `rewrite(bytes, isLast)`, which takes the chunks of one body in turn and gives latin1 text. */
+function createRewriter(sites, { isHtml, scripts }) {
   let unsent = scripts.map((script) => `<script>${script}</script>`).join('');
   let held = '';
 
-  function rewrite(chunk, isLast) {
-    const text = held + chunk;
+  return (bytes, isLast) => {
+    const text = held + bytes.toString('latin1');
     const prologue = unsent ? PROLOGUE.exec(text)[0] : '';
     if (unsent && !isLast && text.length < MOST_HELD && UNFINISHED.test(text.slice(prologue.length))) {
       held = text;
@@ -52,16 +51,30 @@ export function rewritingInto(sink, { sites, isHtml, scripts }) {
     held = text.slice(length);
     unsent = '';
     return start + (isHtml && /integrity\s*=/i.test(text) ? dropIntegrity(swapped, sites) : swapped);
-  }
-
-  return new Writable({
-    write(chunk, _encoding, done) {
-      if (sink.write(rewrite(chunk.toString('latin1'), false), 'latin1')) done();
-      else sink.once('drain', done);
-    },
-    final(done) {
-      sink.end(rewrite('', true), 'latin1');
-      done();
-    },
-  });
+  };
 }
+
+function rewriteWhole(rewrite, bytes) {
+  const texts = [];
+  for (let start = 0; start < bytes.length; start += SLICE_BYTES) {
+    texts.push(rewrite(bytes.subarray(start, start + SLICE_BYTES), start + SLICE_BYTES >= bytes.length));
+  }
+  const result = Buffer.allocUnsafe(texts.reduce((length, text) => length + text.length, 0));
+  texts.reduce((offset, text) => offset + result.write(text, offset, 'latin1'), 0);
+  return result;
+}
+
+/**
+ * The step that turns links to the gateway, and puts the page's `scripts` first in it.
+ * It reads bytes as latin1, which leaves every ASCII-compatible encoding intact, Shift_JIS included.
+ */
+export const rewritingStep = (sites, page) => ({
+  whole: (bytes) => rewriteWhole(createRewriter(sites, page), bytes),
+  stream() {
+    const rewrite = createRewriter(sites, page);
+    return new Transform({
+      transform: (chunk, _encoding, done) => done(null, Buffer.from(rewrite(chunk, false), 'latin1')),
+      flush: (done) => done(null, Buffer.from(rewrite(Buffer.alloc(0), true), 'latin1')),
+    });
+  },
+});

@@ -30,8 +30,8 @@ const WORDS = {
     ja: ['サイトに接続できません', 'しばらくしてからもう一度お試しください。'],
   },
   not_connected: {
-    en: ['Connect your account', 'Inro has no password for this site yet.'],
-    ja: ['アカウントを接続してください', 'このサイトのパスワードはまだ登録されていません。'],
+    en: ['Connect your account', 'Inro has no password that this site accepts.'],
+    ja: ['アカウントを接続してください', 'このサイトで使えるパスワードが登録されていません。'],
   },
 };
 

@@ -19,6 +19,9 @@ describe('swapping origins', () => {
       'HTTP://CRM.example:80/a': 'https://a1.web.example/a',
       'url(//crm.example/a.png)': 'url(//a1.web.example/a.png)',
       '"http:\\/\\/crm.example\\/a"': '"https:\\/\\/a1.web.example\\/a"',
+      '"http:\\u002F\\u002Fcrm.example\\u002Fa"': '"https:\\u002F\\u002Fa1.web.example\\u002Fa"',
+      'http:&#x2F;&#x2F;crm.example&#x2F;a': 'https:&#x2F;&#x2F;a1.web.example&#x2F;a',
+      'http&#x3a;&#x2f;&#x2f;crm.example&#x3a;80': 'https&#x3A;&#x2F;&#x2F;a1.web.example',
       'ws://crm.example/live': 'wss://a1.web.example/live',
       'See https://crm.example.': 'See https://a1.web.example.',
     };
@@ -71,6 +74,9 @@ describe('pages through the gateway', () => {
       const { bytes, headers } = await ask('/', { headers: { 'accept-encoding': 'gzip, br;q=0' } });
       assert.deepEqual([gunzipSync(bytes), headers['cache-control']], [expected, 'no-store']);
     }
+
+    crm.pages['/'] = answerWith({ ...HTML, 'content-encoding': 'gzip' });
+    assert.equal((await ask('/')).text, '');
 
     for (const times of [5000, 50_000]) {
       const repeated = (bytes) => Buffer.concat(Array(times).fill(bytes));

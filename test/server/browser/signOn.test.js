@@ -72,8 +72,17 @@ describe('signing on through the gateway', () => {
       const expected = Buffer.from(`${account.username}:${account.password}`).toString('base64');
       assert.equal(world.lastRequest().headers.authorization, `Basic ${expected}`);
     }
+  });
+
+  it('asks for a new password when the app refuses the one it has, and explains a refused token', async () => {
     world.crm.pages['/refusing'] = answerWith({ 'www-authenticate': 'Basic' }, '', 401);
-    assert.match((await ask('/refusing', { headers: { 'sec-fetch-mode': 'navigate' } })).text, /could not sign you in/);
+    for (const [signOn, expected] of Object.entries({ basic: /Connect your account/, jwt: /could not sign you in/ })) {
+      const { company, ask } = await world.enter({ signOn });
+      await (await company.addAdmin()).put('/admin/connectors/crm/credentials', { username: 'emi', password: 'old' });
+      const { status, text } = await ask('/refusing', { headers: { 'sec-fetch-mode': 'navigate' } });
+      assert.equal(status, 401);
+      assert.match(text, expected);
+    }
   });
 
   it('keeps HttpOnly cookies on the server, for one session and app, across processes', async () => {

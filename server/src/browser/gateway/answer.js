@@ -31,9 +31,11 @@ function startAnswer(exchange, res, status, upstream, cookies) {
   const { services, req, actor, app } = exchange;
   const type = mediaTypeOf(upstream);
   if (status === 401 && app.options.signOn !== 'none' && req.headers['sec-fetch-mode'] === 'navigate') {
-    throw new Problem('connector_unauthorized', { connectorId: app.id });
+    // After a change of password, trying again would never help.
+    const reason = app.options.signOn === 'basic' ? 'not_connected' : undefined;
+    throw new Problem('connector_unauthorized', { connectorId: app.id, reason });
   }
-  if (cookies?.length > 0) res.setHeader('set-cookie', cookies);
+  if (cookies.length > 0) res.setHeader('set-cookie', cookies);
   const hasBody = req.method !== 'HEAD' && status !== 204 && status !== 304 && upstream['content-length'] !== '0';
   if (hasBody && !isRedirect(status, upstream) && isDownload(req, type, upstream))
     return refuseDownload(exchange, res, type, upstream);
@@ -58,7 +60,7 @@ function startAnswer(exchange, res, status, upstream, cookies) {
 /** Starts the answer to the page, and gives the stream that takes the app's body. */
 export function answerFrom(exchange, res, status, upstream) {
   const { services, req, jar } = exchange;
-  const { forPage, saved } = upstream['set-cookie'] ? jar.take([upstream['set-cookie']].flat(), req.url) : {};
+  const { forPage, saved } = jar.take(upstream, req.url);
   if (!saved) return startAnswer(exchange, res, status, upstream, forPage);
 
   // The page's next request may reach another process, so the jar is stored first.

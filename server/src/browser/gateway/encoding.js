@@ -8,7 +8,8 @@ export const WHOLE_BYTES = 512 * 1024;
 const chunkSize = 64 * 1024;
 
 const decoder = (whole, stream) => ({
-  whole: (bytes) => whole(bytes, { chunkSize, maxOutputLength: WHOLE_BYTES }),
+  // Some servers label even an empty body as compressed.
+  whole: (bytes) => (bytes.length > 0 ? whole(bytes, { chunkSize, maxOutputLength: WHOLE_BYTES }) : bytes),
   stream: () => stream({ chunkSize }),
 });
 

@@ -64,9 +64,13 @@ async function loadJar({ db, bus, clock, sealer }, key) {
       return [...pairs, ...fromPage.split(/;\s*/).filter((pair) => isPages(nameOf(pair)))].join('; ') || undefined;
     },
 
-    /** Takes an answer's Set-Cookie lines. Gives those `forPage`, and a promise `saved` if the jar changed. */
-    take(lines, path) {
-      const received = lines.map((line) => Cookie.parse(line)).filter((cookie) => cookie && cookie.key !== PASS_COOKIE);
+    /** Takes the cookies in an answer's headers. Gives those `forPage`, and a promise `saved` if the jar changed. */
+    take({ 'set-cookie': lines }, path) {
+      if (!lines) return { forPage: [] };
+      const received = [lines]
+        .flat()
+        .map((line) => Cookie.parse(line))
+        .filter((cookie) => cookie && cookie.key !== PASS_COOKIE);
       for (const cookie of received) {
         cookie.path ??= defaultPath(path.split('?', 1)[0]);
         // With a domain, it would reach the other apps.

@@ -1,7 +1,18 @@
 import { portOf } from '@inro/rules/hosts.js';
 
 const plain = (text) => text;
-const asInJson = (text) => text.replaceAll('/', '\\/');
+const escaping = (slash, colon) => (text) => text.replaceAll('/', slash).replaceAll(':', colon);
+
+// As JSON encoders and HTML templates write an address.
+const ESCAPES = [
+  plain,
+  escaping('\\/', ':'),
+  escaping('\\u002F', ':'),
+  escaping('&#x2F;', ':'),
+  escaping('&#x2F;', '&#x3A;'),
+];
+
+const anyOf = (texts) => [...new Set(texts)].map((text) => text.replace(/[^\w-]/g, '\\$&')).join('|');
 
 /** `[written, replacement]` for each way to write the origin `from`. Later entries win. */
 function spellings(from, to) {
@@ -29,7 +40,7 @@ export function createOriginSwap(pairs, { percentEncoded } = {}) {
   if (pairs.length === 0) return plain;
   const urls = pairs.map((pair) => pair.map((origin) => new URL(origin)));
   const all = urls.map(([from, to]) => spellings(from, to));
-  const encodings = percentEncoded ? [plain, asInJson, encodeURIComponent] : [plain, asInJson];
+  const encodings = percentEncoded ? [...ESCAPES, encodeURIComponent] : ESCAPES;
   const replacements = new Map(
     [...all.flatMap(({ loose }) => loose), ...all.flatMap(({ exact }) => exact)].flatMap(([written, replacement]) =>
       encodings.map((encode) => [encode(written).toLowerCase(), encode(replacement)]),
@@ -37,9 +48,10 @@ export function createOriginSwap(pairs, { percentEncoded } = {}) {
   );
 
   // The search starts from the host name and looks back, which lets the engine skip through the text.
-  const names = [...new Set(urls.map(([from]) => from.hostname.replace(/[^\w-]/g, '\\$&')))].join('|');
+  const names = anyOf(urls.map(([from]) => from.hostname));
+  const [colon, slashes] = [':', '//'].map((text) => `(?:${anyOf(encodings.map((encode) => encode(text)))})`);
   const pattern = new RegExp(
-    String.raw`(${names})(?<=((?:(?:http|ws)s?(?::|%3A))?(?://|\\/\\/|%2F%2F))\1)(?:(?::|%3A)\d+)?(?![\w@-]|\.\w)`,
+    String.raw`(${names})(?<=((?:(?:http|ws)s?${colon})?${slashes})\1)(?:${colon}\d+)?(?![\w@-]|\.\w)`,
     'gi',
   );
 

@@ -29,7 +29,7 @@ function safeLength(text, isHtml) {
   const tagStart = isHtml ? text.lastIndexOf('<') : -1;
   if (tagStart >= earliest && !text.includes('>', tagStart)) return tagStart;
   let length = text.length;
-  while (length > earliest && !' \n"\'>),;='.includes(text[length - 1])) length -= 1;
+  while (length > earliest && !' \n"\'>),='.includes(text[length - 1])) length -= 1;
   return length;
 }
 

@@ -1,6 +1,8 @@
 import { perProcess } from '../../platform/process.js';
 import { dispatcherOf, toUpstreamProblem } from './upstream.js';
 
+const SWITCHING = 'HTTP/1.1 101 Switching Protocols\r\nConnection: Upgrade\r\nUpgrade: websocket\r\n';
+
 const tunnelsOf = perProcess(() => new Set());
 
 export const closeTunnels = (services) => tunnelsOf(services).forEach((socket) => socket.destroy());
@@ -18,12 +20,13 @@ export async function tunnel(exchange, { origin, path, headers }, socket, head) 
     tunnels.delete(socket);
     upstream.socket.destroy();
   });
-  const agreed = Object.entries(upstream.headers)
-    .filter(([name]) => name.startsWith('sec-websocket-'))
-    .map(([name, value]) => `${name}: ${value}\r\n`);
-  socket.write(
-    `HTTP/1.1 101 Switching Protocols\r\nConnection: Upgrade\r\nUpgrade: websocket\r\n${agreed.join('')}\r\n`,
-  );
+  const { forPage, saved } = exchange.jar.take(upstream.headers, path);
+  await saved;
+  const lines = [
+    ...Object.entries(upstream.headers).filter(([name]) => name.startsWith('sec-websocket-')),
+    ...forPage.map((cookie) => ['set-cookie', cookie]),
+  ].map(([name, value]) => `${name}: ${value}\r\n`);
+  socket.write(`${SWITCHING}${lines.join('')}\r\n`, 'latin1');
   upstream.socket.write(head);
   socket.pipe(upstream.socket).pipe(socket);
 }

@@ -12,6 +12,9 @@ export const CLIPBOARD_GUARD = `(() => {
   }
 })();`;
 
+/** iOS lets a page open the share sheet. */
+export const SHARE_GUARD = `delete Navigator.prototype.share; delete Navigator.prototype.canShare;`;
+
 /** Tells the app of a form, frame or file picker that was stopped, which the web view itself does not. */
 export const REFUSAL_REPORTER = `(() => {
   const tell = (type, url) => window.ReactNativeWebView?.postMessage(JSON.stringify({ type, url }));

@@ -1,4 +1,4 @@
-import { CLIPBOARD_GUARD } from '@inro/rules/pageScripts.js';
+import { CLIPBOARD_GUARD, SHARE_GUARD } from '@inro/rules/pageScripts.js';
 import { act, render, screen } from '@testing-library/react-native';
 import { judgeNavigation, realAddressOf } from '../../mobile/src/browser/navigation.js';
 import { composeFieldsOf } from '../../mobile/src/browser/links.js';
@@ -20,9 +20,11 @@ describe('the Android web view', () => {
     });
     expect(nativeProps().source.uri).not.toContain('secret');
     expect(nativeProps().injectedJavaScriptBeforeContentLoaded).not.toContain(CLIPBOARD_GUARD);
+    expect(nativeProps().injectedJavaScriptBeforeContentLoaded).toContain(SHARE_GUARD);
 
     screen.rerender(<ConfinedWebView source={TICKET} canCopy={false} />);
     expect(nativeProps().menuItems).toEqual([]);
+    expect(nativeProps().suppressMenuItems).toEqual(expect.arrayContaining(['share', 'cut', 'copy', 'paste']));
     expect(nativeProps().injectedJavaScriptBeforeContentLoaded).toContain(CLIPBOARD_GUARD);
   });
 

@@ -1,4 +1,4 @@
-import { CLIPBOARD_GUARD, REFUSAL_REPORTER } from '@inro/rules/pageScripts.js';
+import { CLIPBOARD_GUARD, REFUSAL_REPORTER, SHARE_GUARD } from '@inro/rules/pageScripts.js';
 import { useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { Platform } from 'react-native';
 import { WebView } from 'react-native-webview';
@@ -7,6 +7,8 @@ import { WebView } from 'react-native-webview';
 const EVERY_ORIGIN = ['*'];
 const NO_MENU = [];
 const LEAVES_THE_APP = ['share', 'lookup', 'translate'];
+// iOS takes an empty `menuItems` for none given, so it needs each item named.
+const WITH_CLIPBOARD = [...LEAVES_THE_APP, 'cut', 'copy', 'paste'];
 const NO_DETECTORS = ['none'];
 
 // Android names its TLS errors; iOS numbers them from -1200 to -1206.
@@ -71,10 +73,10 @@ export function ConfinedWebView({ ref, source, canCopy, ...events }) {
       onError={onError}
       onRenderProcessGone={onCrash}
       onContentProcessDidTerminate={onCrash}
-      injectedJavaScriptBeforeContentLoaded={(canCopy ? '' : CLIPBOARD_GUARD) + REFUSAL_REPORTER}
+      injectedJavaScriptBeforeContentLoaded={(canCopy ? '' : CLIPBOARD_GUARD) + SHARE_GUARD + REFUSAL_REPORTER}
       injectedJavaScriptBeforeContentLoadedForMainFrameOnly={false}
       menuItems={canCopy ? undefined : NO_MENU}
-      suppressMenuItems={LEAVES_THE_APP}
+      suppressMenuItems={canCopy ? LEAVES_THE_APP : WITH_CLIPBOARD}
       // On Android this would delete every tab's cookies, and still write to disk.
       incognito={Platform.OS === 'ios'}
       cacheEnabled={false}

@@ -18,7 +18,9 @@ CREATE TABLE mail_unfiled_copies (
   id text PRIMARY KEY,
   user_id text NOT NULL REFERENCES users,
   message_id text NOT NULL,
+  draft_id text,
   sealed_source bytea NOT NULL,
-  sent_at timestamptz NOT NULL
+  sent_at timestamptz NOT NULL,
+  next_try_at timestamptz NOT NULL DEFAULT '-infinity'
 );
 CREATE INDEX mail_unfiled_copies_by_user ON mail_unfiled_copies (user_id);

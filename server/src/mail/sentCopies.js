@@ -1,16 +1,19 @@
+import { MINUTE } from '@inro/rules/limits.js';
 import { newId } from '../platform/ids.js';
 import { withImap } from './connections.js';
 import { eraseDrafts } from './drafts.js';
 import { BY_UID, folderWithRole, openFolder } from './folders.js';
 import { accepted } from './imap.js';
 import { LARGEST_UID } from './locations.js';
-import { insertUnfiledCopy, takeUnfiledCopy } from './sql.js';
+import { claimUnfiledCopy, deleteUnfiledCopy, insertUnfiledCopy } from './sql.js';
 
 export const sealedCopies = { table: 'mail_unfiled_copies', column: 'sealed_source', purpose: 'sent mail' };
 
 // These put what they send into Sent themselves, sometimes too late for a search to find it.
 const FILES_BY_ITSELF = /^smtp(\.gmail|\.office365|-mail\.outlook)\.com$/i;
 const RECENT_MAILS = 200;
+// Longer than one try can take.
+const RETRY_MS = 2 * MINUTE;
 
 async function file(client, connector, { messageId, ownCopy, date, draftId }) {
   if (!FILES_BY_ITSELF.test(new URL(connector.options.smtpUrl).hostname)) {
@@ -22,32 +25,31 @@ async function file(client, connector, { messageId, ownCopy, date, draftId }) {
   await eraseDrafts(client, { messageId, draftId });
 }
 
+const tryToFile = (services, actor, copy) =>
+  withImap(services, actor, (client, connector) => file(client, connector, copy), { bytes: copy.ownCopy.length }).then(
+    () => true,
+    (error) => {
+      services.log.warn({ error }, 'a sent mail waits to be filed');
+      return false;
+    },
+  );
+
 /** Puts one copy in Sent and removes the drafts. The mail has gone out, so a failure here only puts that off. */
 export async function fileSentCopy(services, actor, copy) {
-  const { db, sealer, log } = services;
-  try {
-    await withImap(services, actor, (client, connector) => file(client, connector, copy), {
-      bytes: copy.ownCopy.length,
-    });
-    return true;
-  } catch (error) {
-    log.warn({ error }, 'a sent mail waits to be filed');
-    const sealedSource = sealer.seal(sealedCopies.purpose, copy.ownCopy);
-    await insertUnfiledCopy(db, {
-      id: newId(),
-      userId: actor.user.id,
-      messageId: copy.messageId,
-      sealedSource,
-      sentAt: copy.date,
-    });
-    return false;
-  }
+  if (await tryToFile(services, actor, copy)) return true;
+  const sealedSource = services.sealer.seal(sealedCopies.purpose, copy.ownCopy);
+  await insertUnfiledCopy(services.db, { ...copy, id: newId(), userId: actor.user.id, sealedSource });
+  return false;
 }
 
+/** A copy stays in the database until it is in Sent, so a process that dies in between loses nothing. */
 export async function fileWaitingCopies(services, actor) {
-  const { db, sealer } = services;
-  for (let row; (row = await takeUnfiledCopy(db, actor.user.id));) {
+  const { db, sealer, clock } = services;
+  const claim = () =>
+    claimUnfiledCopy(db, actor.user.id, { now: new Date(clock.now()), nextTryAt: new Date(clock.now() + RETRY_MS) });
+  for (let row; (row = await claim());) {
     const ownCopy = sealer.open(sealedCopies.purpose, row.sealedSource);
-    if (!(await fileSentCopy(services, actor, { messageId: row.messageId, date: row.sentAt, ownCopy }))) return;
+    if (!(await tryToFile(services, actor, { ...row, ownCopy }))) return;
+    await deleteUnfiledCopy(db, row.id);
   }
 }

@@ -31,19 +31,23 @@ export const deleteSend = (db, { userId, clientIdHash }, startedAt) =>
     startedAt,
   ]);
 
-export const insertUnfiledCopy = (db, { id, userId, messageId, sealedSource, sentAt }) =>
+export const insertUnfiledCopy = (db, { id, userId, messageId, draftId, sealedSource, date }) =>
   db.query(
-    'INSERT INTO mail_unfiled_copies (id, user_id, message_id, sealed_source, sent_at) VALUES ($1, $2, $3, $4, $5)',
-    [id, userId, messageId, sealedSource, sentAt],
+    `INSERT INTO mail_unfiled_copies (id, user_id, message_id, draft_id, sealed_source, sent_at)
+     VALUES ($1, $2, $3, $4, $5, $6)`,
+    [id, userId, messageId, draftId, sealedSource, date],
   );
 
-export const takeUnfiledCopy = (db, userId) =>
+export const claimUnfiledCopy = (db, userId, { now, nextTryAt }) =>
   db.row(
-    `DELETE FROM mail_unfiled_copies
-     WHERE id = (SELECT id FROM mail_unfiled_copies WHERE user_id = $1 ORDER BY sent_at LIMIT 1)
-     RETURNING message_id AS "messageId", sealed_source AS "sealedSource", sent_at AS "sentAt"`,
-    [userId],
+    `UPDATE mail_unfiled_copies SET next_try_at = $3
+     WHERE id = (SELECT id FROM mail_unfiled_copies WHERE user_id = $1 AND next_try_at <= $2
+                 ORDER BY sent_at LIMIT 1 FOR UPDATE SKIP LOCKED)
+     RETURNING id, message_id AS "messageId", draft_id AS "draftId", sealed_source AS "sealedSource", sent_at AS date`,
+    [userId, now, nextTryAt],
   );
+
+export const deleteUnfiledCopy = (db, id) => db.query('DELETE FROM mail_unfiled_copies WHERE id = $1', [id]);
 
 export async function deleteSendsBefore(db, instant) {
   await db.query('DELETE FROM mail_sends WHERE started_at < $1', [instant]);

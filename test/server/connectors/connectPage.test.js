@@ -49,6 +49,15 @@ describe('connecting an account with a password', () => {
     assert.ok(!sealed.includes(emi.mailPassword) && !inro.logLines.join().includes(emi.mailPassword));
   });
 
+  it('erases the account of someone who is disabled, and no other', async () => {
+    const [leaver, stayer] = [await company.addMailUser(), await company.addMailUser()];
+    await (await company.addAdmin()).patch(`/admin/users/${leaver.id}`, { disabled: true });
+    const kept = await inro.services.db.rows('SELECT user_id FROM connector_accounts WHERE user_id = ANY($1)', [
+      [leaver.id, stayer.id],
+    ]);
+    assert.deepEqual(kept, [{ user_id: stayer.id }]);
+  });
+
   it('attaches nothing when a link is passed on to someone else', async () => {
     const [sender, receiver] = [await newcomer(), await newcomer()];
     const url = await askForLink(sender, 'post');

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, before, describe, it } from 'node:test';
+import { MINUTE } from '@inro/rules/limits.js';
 import { smtpRefusal } from '../../../dev/systems/mail/mailServer.js';
 import { httpClient, outcome } from '../../helpers/http.js';
 import { addMailCompany, startTestMailServer } from '../../helpers/mail.js';
@@ -76,12 +77,17 @@ describe('a send that goes wrong', () => {
     assert.equal(outcome(await send(emi, { evenIfMaybeSent: true })), '200');
   });
 
-  it('counts a mail as sent while IMAP is down, and files its copy later', async () => {
+  it('counts a mail as sent while IMAP is down, and files its copy later', async (t) => {
+    t.after(inro.clock.reset);
     const emi = await company.addMailUser();
+    await emi.receive({ folder: 'Drafts', text: 'From a desktop' });
+    const { id: draftId } = await emi.openNewest('Drafts');
     await emi.put('/mail/draft', MAIL);
     imap.setMode('down');
-    assert.equal(outcome(await send(emi)), '200');
+    assert.equal(outcome(await send(emi, { draftId })), '200');
+    assert.equal(outcome(await emi.get('/mail/folders')), '502 connector_unavailable');
     imap.setMode('up');
+    inro.clock.advance(2 * MINUTE);
     await Promise.all([emi.get('/mail/folders'), emi.get('/mail/folders')]);
     assert.deepEqual(await counts(emi), { delivered: 1, sent: 1, drafts: 0 });
     assert.deepEqual(await inro.services.db.rows('SELECT id FROM mail_unfiled_copies'), []);

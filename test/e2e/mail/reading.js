@@ -1,11 +1,10 @@
 import assert from 'node:assert/strict';
-import { after, afterEach, before, describe, it } from 'node:test';
-import { drawChart } from '../../dev/systems/mail/pictures.js';
-import { eventually } from '../helpers/eventually.js';
-import { addMailCompany, labels, startTestMailServer } from '../helpers/mail.js';
-import { button, field, longPress, needsChromium, see, seeNo, shown, startPhones } from '../helpers/phones.js';
-import { signInByHand } from '../helpers/signIn.js';
-import { startConvertingInro } from '../helpers/viewer.js';
+import { describe, it } from 'node:test';
+import { eventually } from '../../helpers/eventually.js';
+import { labels } from '../../helpers/mail.js';
+import { button, field, longPress, needsChromium, see, seeNo, shown } from '../../helpers/phones.js';
+import { signInByHand } from '../../helpers/signIn.js';
+import { company, phones, png, remoteFetches, server, withPhones } from './servers.js';
 
 async function swipe(page, text, distance) {
   await shown(page, text).hover();
@@ -17,23 +16,7 @@ async function swipe(page, text, distance) {
 }
 
 describe('reading mail', needsChromium(), () => {
-  let inro, server, phones, company, png;
-  const remoteFetches = [];
-  before(async () => {
-    const publicFetch = () => async (url) => remoteFetches.push(url) && new Response(png);
-    [inro, server, png] = await Promise.all([
-      startConvertingInro({ given: { publicFetch } }),
-      startTestMailServer(),
-      drawChart(),
-    ]);
-    [phones, company] = await Promise.all([startPhones(inro), addMailCompany(inro, server)]);
-  });
-  afterEach(() => phones.closeAll());
-  after(async () => {
-    await phones?.stop();
-    await inro?.stop();
-    await server?.stop();
-  });
+  withPhones();
 
   it('counts, searches, flags, and swipes mail away with Undo', async () => {
     const emi = await company.addMailUser();

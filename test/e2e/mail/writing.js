@@ -1,22 +1,12 @@
 import assert from 'node:assert/strict';
-import { after, afterEach, before, describe, it } from 'node:test';
-import { eventually } from '../helpers/eventually.js';
-import { startInro } from '../helpers/inro.js';
-import { addMailCompany, labels, startTestMailServer } from '../helpers/mail.js';
-import { button, field, needsChromium, see, setPhone, shown, startPhones } from '../helpers/phones.js';
+import { describe, it } from 'node:test';
+import { eventually } from '../../helpers/eventually.js';
+import { addMailCompany, labels } from '../../helpers/mail.js';
+import { button, field, needsChromium, see, setPhone, shown } from '../../helpers/phones.js';
+import { inro, phones, server, withPhones } from './servers.js';
 
 describe('writing mail', needsChromium(), () => {
-  let inro, server, phones;
-  before(async () => {
-    [inro, server] = await Promise.all([startInro(), startTestMailServer()]);
-    phones = await startPhones(inro);
-  });
-  afterEach(() => phones.closeAll());
-  after(async () => {
-    await phones?.stop();
-    await inro?.stop();
-    await server?.stop();
-  });
+  withPhones();
 
   it('acceptance check 10: mail label', async () => {
     const company = await addMailCompany(inro, server, { mailLabelMandatory: true });

@@ -17,7 +17,11 @@ const usageWindow = z
     error: 'Must differ from the start; a whole day is 00:00 to 24:00',
   });
 
+// Intl takes these too, and reads BST as Bangladesh and CST as Chicago.
+const ZONE_ABBREVIATION = /^(?!UTC|GMT)[a-z]{3}$/i;
+
 function isTimeZone(timeZone) {
+  if (ZONE_ABBREVIATION.test(timeZone)) return false;
   try {
     return Boolean(new Intl.DateTimeFormat('en', { timeZone }));
   } catch {

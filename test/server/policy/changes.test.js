@@ -18,6 +18,7 @@ const REFUSALS = [
   [{ appPackages: Array.from({ length: 1001 }, (_, number) => `com.a${number}`) }, /^appPackages:.*1000/],
   [{ browserAllowlist: ['exa mple'] }, /^browserAllowlist\.0:/],
   [{ connectors: [dialler, dialler] }, /^connectors\.1\.id:/],
+  [{ timezone: 'BST' }, /^timezone:/],
   [{ sessionIdleMinutes: 0 }, /^sessionIdleMinutes:/],
   [{ sessionIdleMinutes: 1e12 }, /^sessionIdleMinutes:/],
   [{ signInMethods: [] }, /^signInMethods:/],

@@ -13,9 +13,15 @@ const UNNEEDED = [
   'android.permission.VIBRATE',
 ];
 
-const withoutCleartext = (config) =>
+const APPLICATION = {
+  'android:usesCleartextTraffic': 'false',
+  // From Android 12 on, `allowBackup` does not stop a transfer to a new phone. The rules are in modules/inro-container.
+  'android:dataExtractionRules': '@xml/inro_extraction_rules',
+};
+
+const withSealedApplication = (config) =>
   withAndroidManifest(config, (project) => {
-    AndroidConfig.Manifest.getMainApplicationOrThrow(project.modResults).$['android:usesCleartextTraffic'] = 'false';
+    Object.assign(AndroidConfig.Manifest.getMainApplicationOrThrow(project.modResults).$, APPLICATION);
     return project;
   });
 
@@ -41,6 +47,6 @@ module.exports = (config) =>
   withPlugins(config, [
     [withPermissions, NEEDED],
     [withBlockedPermissions, UNNEEDED],
-    withoutCleartext,
+    withSealedApplication,
     withoutSharingOnIos,
   ]);

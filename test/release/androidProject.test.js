@@ -59,6 +59,8 @@ describe('the generated Android project', () => {
 
   it('allows no backup and no cleartext traffic', () => {
     assert.equal(application.$['android:allowBackup'], 'false');
+    const rules = application.$['android:dataExtractionRules'].replace('@', '');
+    assert.ok(existsSync(projectPath(`mobile/modules/inro-container/android/src/main/res/${rules}.xml`)));
     assert.equal(application.$['android:usesCleartextTraffic'], 'false');
   });
 

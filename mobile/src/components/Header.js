@@ -17,7 +17,10 @@ export function Header({ title, subtitle, large, leading, onBack = goBack, onTit
   const { t } = useTranslation();
   const styles = useStyles();
   const Words = onTitlePress ? Touchable : View;
-  const pressing = onTitlePress && { onPress: onTitlePress, label: `${title}, ${titleLabel}` };
+  const pressing = onTitlePress && {
+    onPress: onTitlePress,
+    label: [title, subtitle, titleLabel].filter(Boolean).join(', '),
+  };
   return (
     <View style={[styles.header, large && styles.large]}>
       {!large && <IconButton icon="arrow-left" label={t('common.back')} onPress={onBack} />}
@@ -41,7 +44,7 @@ export function Header({ title, subtitle, large, leading, onBack = goBack, onTit
 }
 
 const useStyles = makeStyles(({ size, space }) => ({
-  header: { flexDirection: 'row', alignItems: 'center', minHeight: 58, paddingHorizontal: 5 },
+  header: { flexDirection: 'row', alignItems: 'center', minHeight: size.header, paddingHorizontal: 5 },
   large: { paddingLeft: space.sheet },
   words: { flex: 1, justifyContent: 'center', minHeight: size.touch },
   afterControl: { marginLeft: 8 },

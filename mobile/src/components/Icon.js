@@ -4,9 +4,12 @@ import { useTheme } from '../theme/index.js';
 
 export const iconFont = MaterialCommunityIcons.font;
 
-export function Icon({ name, size = 22, tone = 'text' }) {
+export const spokenAs = (label) => (label ? { role: 'img', 'aria-label': label } : { 'aria-hidden': true });
+
+/** Screen readers skip it, unless it says something that no text does and so has a `label`. */
+export function Icon({ name, label, size = 22, tone = 'text' }) {
   const { colors } = useTheme();
-  return <MaterialCommunityIcons aria-hidden name={name} size={size} color={colors[tone]} />;
+  return <MaterialCommunityIcons {...spokenAs(label)} name={name} size={size} color={colors[tone]} />;
 }
 
 /** A white icon on a square of one of the theme's tints. */

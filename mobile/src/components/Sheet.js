@@ -4,7 +4,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { Easing, SlideInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles } from '../theme/index.js';
-import { motion } from '../theme/tokens.js';
+import { motion, size } from '../theme/tokens.js';
 import { Icon } from './Icon.js';
 import { FloatingBarContext } from './Screen.js';
 import { Text } from './Text.js';
@@ -19,7 +19,7 @@ export function Sheet({ title, label = title, hint, tall, onClose, children }) {
   const { top, bottom } = useSafeAreaInsets();
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={label} onRequestClose={onClose}>
-      <KeyboardAvoidingView behavior="padding" style={[styles.stage, { paddingTop: top + 32 }]}>
+      <KeyboardAvoidingView behavior="padding" style={[styles.stage, { paddingTop: top + size.header }]}>
         <Pressable
           role="button"
           aria-label={t('common.close')}
@@ -76,7 +76,7 @@ export function SheetAction({ icon, leading, label, hint, destructive, trailing,
   );
 }
 
-const useStyles = makeStyles(({ colors, radius, size, space }) => ({
+const useStyles = makeStyles(({ colors, radius, space }) => ({
   scrim: { backgroundColor: colors.scrim },
   stage: { flex: 1, justifyContent: 'flex-end' },
   sheet: {
@@ -84,6 +84,7 @@ const useStyles = makeStyles(({ colors, radius, size, space }) => ({
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
     backgroundColor: colors.card,
+    boxShadow: `0 -1px 0 ${colors.border}`,
   },
   tall: { flex: 1, backgroundColor: colors.page },
   handle: {

@@ -1,3 +1,4 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import { View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Badge } from '../components/Badge.js';
@@ -5,7 +6,7 @@ import { Icon } from '../components/Icon.js';
 import { Text } from '../components/Text.js';
 import { useToastsAbove } from '../components/Toast.js';
 import { Touchable } from '../components/Touchable.js';
-import { makeStyles } from '../theme/index.js';
+import { makeStyles, useTheme } from '../theme/index.js';
 import { EdgeHandle, MenuButton } from './menu/MenuTriggers.js';
 import { useHome, usePlaces } from './places.js';
 
@@ -30,19 +31,18 @@ function Tab({ place, selected, onPress }) {
       onPress={onPress}
       style={[styles.tab, selected && styles.selected]}
     >
-      <View>
-        <Icon name={selected ? place.icon.replace('-outline', '') : place.icon} size={24} tone={tone} />
-        <Badge count={place.unread} style={styles.badge} />
-      </View>
+      <Icon name={selected ? place.icon.replace('-outline', '') : place.icon} size={24} tone={tone} />
       <Text variant="meta" bold tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.2}>
         {place.title}
       </Text>
+      <Badge count={place.unread} style={styles.badge} />
     </Touchable>
   );
 }
 
 function Capsule({ route, navigation, insets }) {
   const styles = useStyles();
+  const { colors, size, space } = useTheme();
   const places = [useHome(), ...tabsAmong(usePlaces())];
   useToastsAbove();
 
@@ -56,15 +56,21 @@ function Capsule({ route, navigation, insets }) {
   ));
   const half = Math.ceil(tabs.length / 2);
   return (
-    <View role="navigation" style={[styles.bar, { marginBottom: insets.bottom }]}>
-      <View role="tablist" style={styles.side}>
-        {tabs.slice(0, half)}
+    <>
+      <LinearGradient
+        colors={[`${colors.page}00`, colors.page, colors.page]}
+        style={[styles.fade, { height: size.tabBar + 2 * space.gutter + insets.bottom }]}
+      />
+      <View role="navigation" style={[styles.bar, { marginBottom: insets.bottom }]}>
+        <View role="tablist" style={styles.side}>
+          {tabs.slice(0, half)}
+        </View>
+        <MenuButton />
+        <View role="tablist" style={styles.side}>
+          {tabs.slice(half)}
+        </View>
       </View>
-      <MenuButton />
-      <View role="tablist" style={styles.side}>
-        {tabs.slice(half)}
-      </View>
-    </View>
+    </>
   );
 }
 
@@ -77,6 +83,7 @@ export function TabBar({ state, descriptors, navigation, insets }) {
 }
 
 const useStyles = makeStyles(({ colors, radius, size, space }) => ({
+  fade: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'none' },
   bar: {
     position: 'absolute',
     left: space.gutter,
@@ -86,7 +93,7 @@ const useStyles = makeStyles(({ colors, radius, size, space }) => ({
     height: size.tabBar,
     padding: 3,
     borderWidth: 1,
-    borderColor: colors.softBorder,
+    borderColor: colors.border,
     borderRadius: radius.tabBar,
     backgroundColor: colors.card,
     boxShadow: `0 4px 14px ${colors.shadow}`,
@@ -94,5 +101,5 @@ const useStyles = makeStyles(({ colors, radius, size, space }) => ({
   side: { flex: 1, flexDirection: 'row' },
   tab: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: radius.tabBar },
   selected: { backgroundColor: colors.selected },
-  badge: { position: 'absolute', top: -4, left: 17 },
+  badge: { position: 'absolute', top: 1, left: '50%', marginLeft: 5 },
 }));

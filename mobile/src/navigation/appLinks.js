@@ -12,7 +12,7 @@ const linksOf = oncePer(() => createStore(() => ({ route: null })));
 export const useWaitingLink = () => useStore(linksOf(useDevice()), (state) => state.route);
 
 export function useIncomingLinks() {
-  const device = useDevice();
+  const { device, session } = useRuntime();
   useEffect(
     () =>
       device.onLink((address) => {
@@ -20,6 +20,14 @@ export function useIncomingLinks() {
         if (route) linksOf(device).setState({ route });
       }),
     [device],
+  );
+  // Whoever signs in after a deliberate sign-out must not be led to the last person's link.
+  useEffect(
+    () =>
+      session.store.subscribe(({ status, reason }, before) => {
+        if (before.token && status === 'signedOut' && !reason) linksOf(device).setState({ route: null });
+      }),
+    [device, session],
   );
 }
 

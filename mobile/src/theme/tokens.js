@@ -85,5 +85,5 @@ export const type = {
 
 export const radius = { card: 21, control: 15, sheet: 24, tabBar: 28, bubble: 14, small: 8, tail: 4, round: 999 };
 export const space = { gutter: 10, card: 12, sheet: 16 };
-export const size = { touch: 44, row: 52, control: 48, tabBar: 58, iconSquare: 40 };
+export const size = { touch: 44, row: 52, control: 48, header: 58, tabBar: 58, iconSquare: 40 };
 export const motion = { press: 85, tab: 135, expand: 210 };

@@ -5,13 +5,13 @@ import { USER } from './usersSql.js';
 
 const SIGNED_IN = `SELECT ${USER}, sessions.id AS "sessionId", expires_at AS "expiresAt",
     last_active_at AS "lastActiveAt", previous_token_hash IS NOT NULL AS "justRefreshed",
-    ${accessVersionOf('users.tenant_id')} AS "accessVersion"
+    started_at AS "startedAt", ${accessVersionOf('users.tenant_id')} AS "accessVersion"
   FROM sessions JOIN users ON users.id = user_id WHERE NOT disabled AND expires_at > $2`;
 
 const SIGNED_IN_BY_TOKEN = prepared(`${SIGNED_IN} AND token_hash = $1 AND token_expires_at > $2`);
 
-const toSignedIn = ({ sessionId, expiresAt, lastActiveAt, justRefreshed, accessVersion, ...user }) => ({
-  session: { id: sessionId, expiresAt, lastActiveAt, justRefreshed, accessVersion },
+const toSignedIn = ({ sessionId, startedAt, expiresAt, lastActiveAt, justRefreshed, accessVersion, ...user }) => ({
+  session: { id: sessionId, startedAt, expiresAt, lastActiveAt, justRefreshed, accessVersion },
   user,
 });
 

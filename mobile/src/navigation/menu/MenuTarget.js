@@ -34,11 +34,11 @@ export function MenuTarget({ target, start, pointed, onPress }) {
       <Touchable role="menuitem" label={target.label} onPress={onPress} style={styles.target}>
         <View style={[styles.circle, circle, pointed && styles.pointed]}>
           <Icon name={target.icon} size={size / 2} tone="onFill" />
-          <Badge count={target.unread} style={styles.badge} />
         </View>
         <Text variant="caption" bold tone="onFill" numberOfLines={1} maxFontSizeMultiplier={1.2}>
           {target.title}
         </Text>
+        <Badge count={target.unread} style={[styles.badge, { right: (WIDTH - size) / 2 }]} />
       </Touchable>
     </Animated.View>
   );
@@ -49,5 +49,5 @@ const useStyles = makeStyles(({ colors, radius }) => ({
   target: { alignItems: 'center', gap: 4 },
   circle: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.round },
   pointed: { borderWidth: 3, borderColor: colors.onFill },
-  badge: { position: 'absolute', top: -4, right: -4 },
+  badge: { position: 'absolute', top: -4 },
 }));

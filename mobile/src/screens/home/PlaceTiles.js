@@ -18,13 +18,11 @@ export function PlaceTiles() {
             onPress={() => router.navigate(place.href)}
             style={styles.tile}
           >
-            <View>
-              <IconSquare icon={place.icon} tint={place.tint} size={54} />
-              <Badge count={place.unread} style={styles.badge} />
-            </View>
+            <IconSquare icon={place.icon} tint={place.tint} size={54} />
             <Text variant="caption" centered style={styles.title}>
               {place.title}
             </Text>
+            <Badge count={place.unread} style={styles.badge} />
           </Touchable>
         ))}
       </View>
@@ -35,6 +33,6 @@ export function PlaceTiles() {
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', paddingHorizontal: 4, paddingVertical: 8 },
   tile: { width: '25%', alignItems: 'center', gap: 5, paddingVertical: 8 },
-  badge: { position: 'absolute', top: -6, right: -7 },
+  badge: { position: 'absolute', top: 2, right: '50%', marginRight: -34 },
   title: { fontWeight: '500' },
 });

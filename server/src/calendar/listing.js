@@ -1,16 +1,10 @@
 import { DAY, limits } from '@inro/rules/limits.js';
-import { z } from 'zod';
-import { calDav, readItems } from '../dav/index.js';
-import { decodeCursor, PAGE_FETCH, toPage } from '../platform/paging.js';
+import { calDav, readItems, readPage } from '../dav/index.js';
 import { Problem } from '../platform/problem.js';
 import { parseDocument } from './document.js';
 import { eventIdOf, factsOf, timesOf } from './facts.js';
 import { isRecurring, occurrencesBetween } from './occurrences.js';
 import { compactText } from './wallTime.js';
-
-const positionSchema = z.tuple([z.number(), z.string()]);
-const positionOf = ({ from, id }) => [from, id];
-const inOrder = (a, b) => a.from - b.from || (a.id > b.id) - (a.id < b.id);
 
 // A server reads all-day and floating events in a zone of its own choice, so the range is a day wider each way.
 const rangeFilter = (from, to) =>
@@ -36,11 +30,12 @@ export function readOccurrences(text, collection, { from, to, timeZone }) {
   );
 }
 
-export async function listEvents(services, actor, { cursor, ...range }) {
-  const after = decodeCursor(cursor, positionSchema);
+const keyOf = ({ from, to, timeZone }) => `${from} ${to} ${timeZone}`;
+
+async function readRange(services, actor, range) {
   let count = 0;
   const { items, unreadable } = await readItems(services, actor, calDav, {
-    key: `${range.from} ${range.to} ${range.timeZone}`,
+    key: keyOf(range),
     filter: rangeFilter(range.from, range.to),
     read(text, collection) {
       const occurrences = readOccurrences(text, collection, range);
@@ -51,10 +46,14 @@ export async function listEvents(services, actor, { cursor, ...range }) {
       });
     },
   });
-  const rows = items
-    .flatMap(({ id, value }) => value.map((occurrence) => ({ ...occurrence, id: id + occurrence.idSuffix })))
-    .filter((row) => !after || inOrder(row, { from: after[0], id: after[1] }) > 0)
-    .sort(inOrder);
-  const page = toPage(rows.slice(0, PAGE_FETCH), positionOf);
-  return { ...page, items: page.items.map(({ id, facts, times }) => ({ id, ...facts, ...times })), unreadable };
+  const rows = items.flatMap(({ id, value }) =>
+    value.map(({ idSuffix, from, facts, times }) => ({ id: id + idSuffix, sortKey: from, facts, times })),
+  );
+  return { rows, unreadable };
+}
+
+export async function listEvents(services, actor, { cursor, ...range }) {
+  const read = () => readRange(services, actor, range);
+  const page = await readPage(services, actor, calDav, { key: keyOf(range), cursor, read });
+  return { ...page, items: page.items.map(({ id, facts, times }) => ({ id, ...facts, ...times })) };
 }

@@ -1,8 +1,7 @@
 import { toE164 } from '@inro/rules/phones.js';
 import { foldForSearch, searchTerms } from '@inro/rules/search.js';
-import { z } from 'zod';
-import { cardDav, readItems, splitId } from '../dav/index.js';
-import { decodeCursor, PAGE_FETCH, toPage } from '../platform/paging.js';
+import { cardDav, inOrder, readItems, readPage, splitId } from '../dav/index.js';
+import { PAGE_FETCH } from '../platform/paging.js';
 import { isGroup, readSummary } from './card.js';
 import { parseLines } from './lines.js';
 import { pictureRef } from './pictures.js';
@@ -10,11 +9,6 @@ import { pictureRef } from './pictures.js';
 const SORT_KEY_LENGTH = 80;
 // However a number is written, it ends in these digits. Only cards that hold them are worth parsing.
 const TELLING_DIGITS = 6;
-
-const positionSchema = z.tuple([z.string(), z.string()]);
-const positionOf = ({ id, value }) => [value.sortKey, id];
-const compare = (a, b) => (a > b) - (a < b);
-const inOrder = (a, b) => compare(a.value.sortKey, b.value.sortKey) || compare(a.id, b.id);
 
 const digitsOf = (text) => text.normalize('NFKC').replace(/\D/g, '');
 const shownName = ({ name, company, emails, phones }) => name || company || emails[0] || phones[0] || '';
@@ -44,42 +38,39 @@ function summarise(text) {
   return text.length > 10_000 ? structuredClone(summary) : summary;
 }
 
-async function readAll(services, actor) {
+/** A row for each contact whose summary `matches`. */
+async function findContacts(services, actor, matches) {
   const { items, unreadable } = await readItems(services, actor, cardDav, { key: 'contacts', read: summarise });
-  return { items: items.filter(({ value }) => !value.isGroup), unreadable };
+  const rows = items
+    .filter(({ value }) => !value.isGroup && matches(value))
+    .map(({ id, value }) => ({ id, sortKey: value.sortKey, card: value }));
+  return { rows, total: rows.length, unreadable };
 }
 
 function matcher(q) {
   const terms = searchTerms(q);
   // The trunk zero is missing from a number that is stored with its country code.
   const digits = /^[\d\s()+.ー-]+$/.test(q.normalize('NFKC')) && digitsOf(q).replace(/^0(?=\d\d)/, '');
-  return ({ value }) => terms.every((term) => value.words.includes(term)) || (digits && value.digits.includes(digits));
+  return (card) => terms.every((term) => card.words.includes(term)) || (digits && card.digits.includes(digits));
 }
 
 export async function listContacts(services, actor, { q = '', cursor }) {
-  const after = decodeCursor(cursor, positionSchema);
-  const { items, unreadable } = await readAll(services, actor);
-  const matches = items.filter(matcher(q));
-  const last = after && { value: { sortKey: after[0] }, id: after[1] };
-  const rows = matches.filter((item) => !last || inOrder(item, last) > 0).sort(inOrder);
-  const page = toPage(rows.slice(0, PAGE_FETCH), positionOf);
-  return { ...page, items: page.items.map(({ id, value }) => toContact(id, value)), total: matches.length, unreadable };
+  const read = () => findContacts(services, actor, matcher(q));
+  const page = await readPage(services, actor, cardDav, { key: q, cursor, read });
+  return { ...page, items: page.items.map(({ id, card }) => toContact(id, card)) };
 }
 
 export async function findCallers(services, actor, e164) {
-  const { items } = await readAll(services, actor);
-  return items
-    .filter(({ value }) => value.digits.includes(e164.slice(-TELLING_DIGITS)))
-    .filter(({ value }) => value.phones.some((phone) => toE164(phone, actor.tenant.region) === e164))
-    .sort(inOrder)
-    .map(({ value }) => ({ name: shownName(value), company: value.company }));
+  const hasNumber = ({ digits, phones }) =>
+    digits.includes(e164.slice(-TELLING_DIGITS)) && phones.some((phone) => toE164(phone, actor.tenant.region) === e164);
+  const { rows } = await findContacts(services, actor, hasNumber);
+  return rows.sort(inOrder).map(({ card }) => ({ name: shownName(card), company: card.company }));
 }
 
 export async function suggestContacts(services, actor, q) {
-  const { items } = await readAll(services, actor);
-  return items
-    .filter(matcher(q))
+  const { rows } = await findContacts(services, actor, matcher(q));
+  return rows
     .sort(inOrder)
-    .flatMap(({ value }) => value.emails.map((email) => ({ name: shownName(value), email })))
+    .flatMap(({ card }) => card.emails.map((email) => ({ name: shownName(card), email })))
     .slice(0, PAGE_FETCH);
 }

@@ -31,19 +31,27 @@ export function parseDocument(text, timeZone) {
   }
   const expand = createExpander();
   return {
+    text,
     calendar,
     series: [...byUid.values()],
     expand,
     timeZone,
-    localZone: namedZone(timeZone, null),
+    localZone: namedZone(timeZone),
     findZone: createZoneFinder(calendar, expand),
   };
 }
 
-export function writeDocument({ calendar }) {
+const linesOf = (text) => text.replace(/\r?\n[ \t]/g, '').match(/[^\r\n]+/g);
+
+/** ical.js respells parameters and values that it does not know, so each unchanged line goes back as it came. */
+export function writeDocument({ text, calendar }) {
+  const properties = linesOf(text.trim()).filter((line) => !/^(BEGIN|END):/i.test(line));
+  const originals = new Map(properties.map((line) => [ICAL.Property.fromString(line).toICALString(), line]));
   // Adding a component again moves it to the end. Some programs need a zone defined before it is used.
   for (const event of calendar.getAllSubcomponents('vevent')) calendar.addSubcomponent(event);
-  return `${calendar.toString()}\r\n`;
+  return linesOf(calendar.toString())
+    .map((line) => `${ICAL.helpers.foldline(originals.get(line) ?? line)}\r\n`)
+    .join('');
 }
 
 export const componentsOf = ({ master, overrides }) => (master ? [master, ...overrides] : overrides);

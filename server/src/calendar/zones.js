@@ -5,7 +5,7 @@ import { LRUCache } from 'lru-cache';
 import { tzlib_get_ical_block as definitionOf, tzlib_get_timezones as listZones } from 'timezones-ical-library';
 import windowsZones from 'windows-iana';
 import { Problem } from '../platform/problem.js';
-import { parseWall } from './wallTime.js';
+import { dayOf, parseWall } from './wallTime.js';
 
 // A zone is `{id, offsetAt(instant)}`. Its id is the TZID to write, which UTC and floating times lack.
 export const UTC = { offsetAt: () => 0 };
@@ -16,17 +16,31 @@ const MOST_CHANGES = 1000;
 const MOST_YEARS = 200;
 const MOST_ZONES = 20;
 
-const isZoneName = (name) => IANA_NAMES.has(name.toLowerCase());
+const ianaNameOf = (text) => IANA_NAMES.get(text.toLowerCase());
 
-export function zoneNameOf(name) {
-  if (isZoneName(name) && !Number.isNaN(tzOffset(name.toLowerCase(), new Date(0))))
-    return IANA_NAMES.get(name.toLowerCase());
+export function zoneNameOf(text) {
+  const name = ianaNameOf(text);
+  if (name && !Number.isNaN(tzOffset(name, new Date(0)))) return name;
   throw new Problem('invalid_request', { message: 'timeZone: Write a name such as Asia/Tokyo' });
 }
 
-export const namedZone = (name, id = name) => ({
+const exactOffset = (name, instant) => Math.round(tzOffset(name, new Date(instant)) * MINUTE);
+
+// Asking Intl is the dearest part of reading an event, and only on a day when the clocks change does the hour matter.
+const steadyOffsets = new LRUCache({
+  max: 20_000,
+  memoMethod(_key, _stale, { context: { name, day } }) {
+    const offset = exactOffset(name, day);
+    return offset === exactOffset(name, day + DAY) ? offset : null;
+  },
+});
+
+export const namedZone = (name, id) => ({
   id,
-  offsetAt: (instant) => Math.round(tzOffset(name, new Date(instant)) * MINUTE),
+  offsetAt(instant) {
+    const day = dayOf(instant);
+    return steadyOffsets.memo(`${day / DAY} ${name}`, { context: { name, day } }) ?? exactOffset(name, instant);
+  },
 });
 
 const windowsNames = new LRUCache({ max: 500, memoMethod: (id) => windowsZones.findIana(id, '001')[0] ?? '' });
@@ -75,10 +89,10 @@ export function createZoneFinder(calendar, expand) {
   function find(id) {
     if (zones.size === MOST_ZONES) throw new Error('Too many time zones');
     // The zone database outlives the copy in an old event. Short names such as EST mean what the item says.
-    if (id.includes('/') && isZoneName(id)) return namedZone(id);
+    if (id.includes('/') && ianaNameOf(id)) return namedZone(ianaNameOf(id), id);
     const definition = findDefinition(calendar, id);
     if (definition) return definedZone(id, definition, expand);
-    const name = [id, id.split('/').slice(-2).join('/')].find(isZoneName) ?? windowsNames.memo(id);
+    const name = ianaNameOf(id.split('/').slice(-2).join('/')) ?? windowsNames.memo(id);
     if (!name) throw new Error('Unknown time zone');
     return namedZone(name, id);
   }

@@ -14,7 +14,10 @@ const REST_FACTOR = 4;
 const failedOnQuery = (error) =>
   error.code === 'connector_refused' || (error.code === 'connector_unavailable' && !error.cause);
 
-/** A collection's entries by address: `{id, etag, value}`, with no value where the item cannot be read. */
+/**
+ * A collection's entries by address: `{id, etag, value}`, with no value where the item cannot be read. An item that
+ * the server named but did not send has no etag either, so that the next reading asks for it again.
+ */
 export async function readEntries({ client, protocol }, collection, { filter, read }, known) {
   const entries = new Map();
   let turnStartedAt = performance.now();
@@ -38,9 +41,10 @@ export async function readEntries({ client, protocol }, collection, { filter, re
       const text = props[protocol.data]?.text;
       if (!etag || url.endsWith('/') || `${url}/` === collection.url) continue;
       if (known?.get(url)?.etag === etag) entries.set(url, known.get(url));
+      else if (text) entries.set(url, { id: itemIdOf(collection, url), etag, value: await valueOf(text) });
       else {
-        entries.set(url, { id: itemIdOf(collection, url), etag, value: text ? await valueOf(text) : undefined });
-        if (!text) wanted.push(url);
+        entries.set(url, {});
+        wanted.push(url);
       }
       if (performance.now() - turnStartedAt > TURN_MS) {
         await setImmediate();

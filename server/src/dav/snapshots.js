@@ -23,8 +23,9 @@ async function readCollection(link, collection, view, known) {
   const changeTag = known && !view.filter && (await changeTagOf(link, collection));
   if (changeTag && changeTag === known.changeTag) return known;
   const entries = await readEntries(link, collection, view, known?.entries);
+  const isWhole = [...entries.values()].every(({ etag }) => etag);
   // The copy gives the size, and frees the whole answers that V8 would keep for the strings cut from them.
-  const packed = serialize({ id: collection.id, changeTag, entries });
+  const packed = serialize({ id: collection.id, changeTag: isWhole && changeTag, entries });
   return { ...deserialize(packed), size: packed.length };
 }
 

@@ -74,6 +74,17 @@ describe('a CalDAV or CardDAV connector', () => {
     assert.ok(!running.inro.logLines.join().includes('Secret plan'));
   });
 
+  it('asks again for an item that the server once failed to send', async (test) => {
+    const { relay, person } = await addRelayedPerson(test);
+    await bodyOf(person.get('/contacts'));
+    await contacts.create(person, { name: 'Lena' });
+    relay.tamper = (_request, answer) => (answer.text = answer.text.replace(/BEGIN:VCARD[^<]*/, ''));
+    assert.equal((await bodyOf(person.get('/contacts'))).unreadable, 1);
+    relay.tamper = null;
+    const { total, unreadable } = await bodyOf(person.get('/contacts'));
+    assert.deepEqual([total, unreadable], [1, 0]);
+  });
+
   it('lists a calendar whose server fails on the time range', async (test) => {
     const { relay, person } = await addRelayedPerson(test);
     await events.create(person, { title: 'Sync', ...hour('08', 1) });

@@ -1,4 +1,4 @@
-import { HOUR } from '@inro/rules/limits.js';
+import { DAY } from '@inro/rules/limits.js';
 import { LRUCache } from 'lru-cache';
 import { Problem } from '../platform/problem.js';
 import { perProcess } from '../platform/process.js';
@@ -13,7 +13,7 @@ const COLLECTION_PROPS = [
 ];
 const WRITE_PRIVILEGES = ['all', 'write', 'write-content'];
 
-const homesOf = perProcess(() => new LRUCache({ max: 10_000, ttl: HOUR }));
+const homesOf = perProcess(() => new LRUCache({ max: 10_000, ttl: DAY }));
 
 const linksIn = (resource, prop) =>
   hrefsOf(resource.props[prop]).flatMap((href) => URL.parse(href, resource.url)?.href ?? []);

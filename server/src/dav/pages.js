@@ -22,14 +22,14 @@ export const inOrder = (a, b) => compare(a.sortKey, b.sortKey) || compare(a.id, 
  */
 export async function readPage(services, actor, protocol, { key, cursor, read }) {
   const [listId = newId(), sortKey, id] = decodeCursor(cursor, positionSchema) ?? [];
-  const accounts = await acrossLinks(services, actor, protocol, (link) => link.key);
-  const listKey = JSON.stringify([accounts, key, listId]);
+  const listKey = async () =>
+    JSON.stringify([await acrossLinks(services, actor, protocol, (link) => link.key), key, listId]);
 
-  let list = listsOf(services).get(listKey);
+  let list = cursor && listsOf(services).get(await listKey());
   if (!list) {
     list = await read();
     list.rows.sort(inOrder);
-    if (list.rows.length >= PAGE_FETCH) listsOf(services).set(listKey, list, { size: list.rows.length });
+    if (list.rows.length >= PAGE_FETCH) listsOf(services).set(await listKey(), list, { size: list.rows.length });
   }
   const { rows, ...totals } = list;
   const first = cursor ? rows.findLastIndex((row) => inOrder(row, { sortKey, id }) <= 0) + 1 : 0;

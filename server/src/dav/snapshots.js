@@ -12,6 +12,7 @@ const CACHE_BYTES = 64 * 1024 * 1024;
 const COLLECTIONS_AT_ONCE = 4;
 
 const snapshotsOf = perProcess(() => new LRUCache({ max: 10_000, maxSize: CACHE_BYTES, ttl: 12 * HOUR }));
+const firstReadingsOf = perProcess(() => new Map());
 
 async function changeTagOf({ client }, { url }) {
   const [collection] = await client.propfind(url, '0', ['s:getctag']);
@@ -29,9 +30,8 @@ async function readCollection(link, collection, view, known) {
   return { ...deserialize(packed), size: packed.length };
 }
 
-async function readLink(link, view) {
+async function refreshSnapshot(link, view, key) {
   const snapshots = snapshotsOf(link.services);
-  const key = `${link.key} ${view.key}`;
   const before = snapshots.get(key);
   const inTurn = pLimit(COLLECTIONS_AT_ONCE);
   const readings = {};
@@ -45,6 +45,17 @@ async function readLink(link, view) {
   const parts = await Promise.all((await listCollections(link)).map(read));
   snapshots.set(key, parts, { size: parts.reduce((sum, { size }) => sum + size, key.length) });
   return parts.flatMap(({ entries }) => [...entries.values()]);
+}
+
+/** A first reading downloads everything, pictures too. Searches typed meanwhile wait for it, and then only check. */
+async function readLink(link, view) {
+  const key = `${link.key} ${view.key}`;
+  const firstReadings = firstReadingsOf(link.services);
+  if (firstReadings.has(key)) await firstReadings.get(key);
+  const reading = refreshSnapshot(link, view, key);
+  if (snapshotsOf(link.services).has(key)) return reading;
+  firstReadings.set(key, reading);
+  return reading.finally(() => firstReadings.delete(key));
 }
 
 /**

@@ -85,6 +85,16 @@ describe('a CalDAV or CardDAV connector', () => {
     assert.deepEqual([total, unreadable], [1, 0]);
   });
 
+  it('downloads an address book once, however many searches arrive meanwhile', async (test) => {
+    const { relay, person } = await addRelayedPerson(test);
+    await contacts.create(person, { name: 'Lena' });
+    let downloads = 0;
+    relay.tamper = ({ body }) => body.includes('address-data') && (downloads += 1);
+    const totalFor = async (q) => (await bodyOf(person.get(`/contacts?q=${q}`))).total;
+    assert.deepEqual(await Promise.all(['l', 'le', 'leo'].map(totalFor)), [1, 1, 0]);
+    assert.equal(downloads, 1);
+  });
+
   it('lists a calendar whose server fails on the time range', async (test) => {
     const { relay, person } = await addRelayedPerson(test);
     await events.create(person, { title: 'Sync', ...hour('08', 1) });

@@ -92,6 +92,13 @@ describe('calendar', needsChromium(), () => {
 
     await startingWith(page, 'Planning').click();
     await see(page, 'lena@nordfisk.example');
+    const untouched = await events.read(person, (await saved())[0].id);
+    await button(page, 'Edit').click();
+    await button(page, 'Only this event').click();
+    await button(page, 'Save').click();
+    await button(page, 'Delete event').waitFor();
+    assert.deepEqual(await events.read(person, untouched.id), untouched);
+
     await button(page, 'Edit').click();
     await button(page, 'All events in the series').click();
     await field(page, 'Title').fill('Roadmap');

@@ -21,7 +21,10 @@ export function useEditor({ item: opened, toValues, schema, together = [], load,
     defaultValues: toValues(item),
     resolver: (values, ...rest) => zodResolver(schema)(changesIn(values), ...rest),
   });
-  const saving = useApiMutation(save, { invalidates: [queryKey] });
+  // Saving nothing would still send every guest an update.
+  const saveChanges = async (http, changes) =>
+    Object.keys(changes).length > 0 ? save(http, { ...changes, id: item.id, version: item.version }) : item;
+  const saving = useApiMutation(saveChanges, { invalidates: [queryKey] });
   const loading = useApiMutation(load, {
     onSuccess(latest) {
       const typed = changesIn(form.getValues());
@@ -41,7 +44,7 @@ export function useEditor({ item: opened, toValues, schema, together = [], load,
     catchUp: () => loading.mutate(item.id),
     submit: form.handleSubmit((changes) => {
       loading.reset();
-      saving.mutate({ ...changes, id: item.id, version: item.version });
+      saving.mutate(changes);
     }),
   };
 }

@@ -1,7 +1,7 @@
 import { DAY } from '@inro/rules/limits.js';
 import ICAL from 'ical.js';
 import { addMoment, instantOf, readTiming, setMoments } from './document.js';
-import { changeAttendees, readPeople } from './people.js';
+import { changeAttendees } from './people.js';
 import { parseWall, toWall } from './wallTime.js';
 import { addZone, UTC } from './zones.js';
 
@@ -20,8 +20,6 @@ export function changeFacts(component, changes, { shown, self }) {
   const removed = shown.filter((email) => !changes.attendees.includes(email));
   changeAttendees(component, { added, removed }, self);
 }
-
-export const attendeesOf = (component) => readPeople(component, []).guests.map(({ email }) => email);
 
 function momentAt(zone, instant) {
   const moment = { wall: toWall(zone, instant), zone, isDate: false };

@@ -1,10 +1,10 @@
 import { calDav, createItem, orUnreadable, withItem } from '../dav/index.js';
 import { found, Problem } from '../platform/problem.js';
-import { attendeesOf, changeFacts, detach, removeOccurrence, setSpan, spanFrom, stamp } from './changes.js';
+import { changeFacts, detach, removeOccurrence, setSpan, spanFrom, stamp } from './changes.js';
 import { componentsOf, parseDocument, readTiming, writeDocument } from './document.js';
 import { eventIdOf, factsOf, placeOf, textIn, timesOf } from './facts.js';
 import { findOccurrence, isRecurring, reachesAhead } from './occurrences.js';
-import { readPeople, setResponse } from './people.js';
+import { attendeesAmong, readPeople, setResponse } from './people.js';
 import { readRepeat, RULES, writeRule } from './repeats.js';
 import { reschedule } from './reschedule.js';
 
@@ -82,15 +82,20 @@ export async function createEvent(services, actor, { calendarId, timeZone, ...fi
 /** Changes only the fields given. The answer has the event's id, which changes when its whole series moves. */
 export const updateEvent = (services, actor, changes) =>
   changeEvent(services, actor, changes, ({ item, document, series, occurrence, idAt }) => {
-    const context = { shown: attendeesOf(occurrence.component), self: selfOf(actor, item.collection) };
+    const shown = attendeesAmong(readPeople(occurrence.component, []).guests);
     const update = (component) => {
-      changeFacts(component, changes, context);
+      changeFacts(component, changes, { shown, self: selfOf(actor, item.collection) });
       stamp(component, services.clock.now());
     };
     if (isForOne(series, changes) || !series.master) {
+      if (changes.repeat || changes.repeatUntil !== undefined) {
+        throw new Problem('invalid_request', {
+          message: 'repeat: This changes only for a whole series, with scope all',
+        });
+      }
       const component = detach(document, series, occurrence);
       if (changes.start) setSpan(component, spanFrom(document, changes, occurrence.start));
-      update(component);
+      (isForOne(series, changes) ? [component] : series.overrides).forEach(update);
       return { id: idAt(occurrence.slot) };
     }
     const slot = reschedule(document, series, occurrence, changes);

@@ -1,6 +1,6 @@
 import { DAY, SECOND } from '@inro/rules/limits.js';
 import { SEPARATOR, splitId } from '../dav/index.js';
-import { readPeople } from './people.js';
+import { attendeesAmong, readPeople } from './people.js';
 import { dateText, instantText } from './wallTime.js';
 
 export const textIn = (component, name) => String(component.getFirstPropertyValue(name) ?? '').trim();
@@ -12,7 +12,7 @@ export function factsOf(component, { connectorId, addresses }) {
     connectorId,
     title: textIn(component, 'summary'),
     location: textIn(component, 'location'),
-    attendees: guests.map(({ email }) => email),
+    attendees: attendeesAmong(guests),
     status: textIn(component, 'status').toUpperCase() || null,
     response,
   };

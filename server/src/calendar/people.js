@@ -1,3 +1,4 @@
+import { isEmail } from '@inro/rules/recipients.js';
 import ICAL from 'ical.js';
 
 const RESPONSES = { ACCEPTED: 'accepted', DECLINED: 'declined', TENTATIVE: 'tentative' };
@@ -26,6 +27,9 @@ export function readPeople(component, addresses) {
     response: isInvited ? guests.find(({ email }) => addresses.includes(email))?.response : undefined,
   };
 }
+
+/** The guests that the form can hold. Rooms and people without an address stay out of it, and so stay invited. */
+export const attendeesAmong = (guests) => guests.map(({ email }) => email).filter(isEmail);
 
 function addPerson(component, role, email, parameters) {
   component.addProperty(new ICAL.Property([role, parameters, 'cal-address', `mailto:${email}`]));

@@ -3,6 +3,7 @@ import { once } from 'node:events';
 import http from 'node:http';
 import { text as readText } from 'node:stream/consumers';
 import { describe, it } from 'node:test';
+import { vcalendar, vevent } from '../../../dev/systems/dav/texts.js';
 import { saveAccount } from '../../../server/src/connectors/index.js';
 import { bodyOf, contacts, events } from '../../helpers/dav.js';
 import { hour } from '../../helpers/davSuites/calendarWriting.js';
@@ -129,6 +130,21 @@ describe('a CalDAV or CardDAV connector', () => {
     };
     assert.equal(outcome(await person.patch(`/contacts/${id}`, { version, title: 'Mine' })), '409 conflict');
     assert.equal((await contacts.read(person, id)).title, 'Theirs');
+  });
+
+  // Google holds such items for someone invited to only some days. The servers at hand refuse to store them.
+  it('changes all events of an item that comes without its series', async (test) => {
+    const { relay, person } = await addRelayedPerson(test);
+    await events.create(person, { title: 'Sync', ...hour('08', 1) });
+    const at = (start) => vevent('UID:one', `DTSTART:${start}`, `RECURRENCE-ID:${start}`, 'SUMMARY:Sync');
+    let held = vcalendar(at('20270308T010000Z'), at('20270315T010000Z'));
+    relay.tamper = ({ method, body }, answer) => {
+      if (method === 'PUT') [held, answer.status] = [body, 200];
+      answer.text = answer.text.replace(/BEGIN:VCALENDAR[^<]*/, held);
+    };
+    const [{ id }] = (await bodyOf(person.get(MARCH))).items;
+    await bodyOf(events.change(person, id, { title: 'Audit', scope: 'all' }));
+    assert.deepEqual(held.match(/SUMMARY:\w+/g), ['SUMMARY:Audit', 'SUMMARY:Audit']);
   });
 
   it('finds nothing for an id that it did not give', async () => {

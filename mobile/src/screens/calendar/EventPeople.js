@@ -45,7 +45,7 @@ export function Attendees({ event: { organizer, guests } }) {
   if (guests.length === 0) return null;
   const row = (person, subtitle, mark) => (
     <Row
-      key={person.email}
+      key={`${person.email} ${person.name}`}
       leading={<Avatar name={nameOf(person)} size={38} />}
       title={nameOf(person)}
       subtitle={subtitle}

@@ -47,5 +47,11 @@ const useStyles = makeStyles(({ colors, radius, space }) => ({
   name: { marginTop: 8 },
   actions: { flexDirection: 'row', gap: 18, marginVertical: 10 },
   action: { alignItems: 'center', gap: 4, minWidth: 64 },
-  circle: { padding: 15, borderRadius: radius.round, backgroundColor: colors.selected },
+  circle: {
+    padding: 14,
+    borderWidth: 1,
+    borderColor: colors.selectedBorder,
+    borderRadius: radius.round,
+    backgroundColor: colors.selected,
+  },
 }));

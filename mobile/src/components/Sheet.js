@@ -97,6 +97,13 @@ const useStyles = makeStyles(({ colors, radius, space }) => ({
   },
   heading: { gap: 2, paddingHorizontal: space.sheet, paddingBottom: 10 },
   content: { paddingHorizontal: space.sheet, paddingBottom: space.sheet },
-  action: { flexDirection: 'row', alignItems: 'center', gap: 16, minHeight: size.row, padding: 4 },
+  action: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 16,
+    minHeight: size.row,
+    paddingHorizontal: 4,
+    paddingVertical: 8,
+  },
   words: { flex: 1 },
 }));

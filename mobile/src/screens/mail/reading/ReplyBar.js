@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Icon } from '../../../components/Icon.js';
 import { useBottomClearance } from '../../../components/Screen.js';
 import { Text } from '../../../components/Text.js';
+import { useToastsAbove } from '../../../components/Toast.js';
 import { Touchable } from '../../../components/Touchable.js';
 import { useOnline, useUser } from '../../../session/context.js';
 import { makeStyles } from '../../../theme/index.js';
@@ -15,6 +16,7 @@ export function ReplyBar({ mail }) {
   const styles = useStyles();
   const online = useOnline();
   const paddingBottom = useBottomClearance();
+  useToastsAbove();
   const { email } = useUser();
   const reachedOthers = [...mail.to, ...mail.cc].some((address) => address.toLowerCase() !== email);
   const modes = Object.keys(ICONS).filter((mode) => mode !== 'replyAll' || reachedOthers);

@@ -9,6 +9,7 @@ import { Icon } from '../../components/Icon.js';
 import { QueryList } from '../../components/QueryList.js';
 import { useBottomClearance } from '../../components/Screen.js';
 import { SearchField, useSearch } from '../../components/SearchField.js';
+import { useToastsAbove } from '../../components/Toast.js';
 import { useOnline, useUser } from '../../session/context.js';
 import { space } from '../../theme/tokens.js';
 import { PersonRow } from './PersonRow.js';
@@ -39,6 +40,7 @@ export function PeoplePicker({ memberIds = [], action, busy, onDone }) {
   const online = useOnline();
   const paddingBottom = useBottomClearance();
   const [chosen, setChosen] = useState([]);
+  useToastsAbove();
   const isChosen = (person) => chosen.some(({ id }) => id === person.id);
   const toggle = (person) =>
     setChosen(isChosen(person) ? chosen.filter(({ id }) => id !== person.id) : [person, ...chosen]);

@@ -10,6 +10,7 @@ import { DiscardGuard } from '../../../components/DiscardGuard.js';
 import { IconButton } from '../../../components/IconButton.js';
 import { Input } from '../../../components/Input.js';
 import { Text } from '../../../components/Text.js';
+import { useToastsAbove } from '../../../components/Toast.js';
 import { AttachSheet } from '../../../files/AttachSheet.js';
 import { useCanAttach } from '../../../files/useCanAttach.js';
 import { useOnline } from '../../../session/context.js';
@@ -55,6 +56,7 @@ export function Composer({ room, original, edited, onSent, onIntentEnd }) {
   const isKeyboardUp = useKeyboardState((keyboard) => keyboard.isVisible);
   const input = useRef(null);
   const [attaching, setAttaching] = useState(false);
+  useToastsAbove();
 
   function onDone() {
     onIntentEnd();

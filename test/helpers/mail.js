@@ -28,8 +28,8 @@ export const startTestMailServer = async (options) =>
 export async function addMailCompany(inro, server, policy) {
   const company = await inro.addCompany({ policy: { connectors: [mailConnector(server)], ...policy } });
 
-  async function addMailUser(name, { connected = true } = {}) {
-    const person = await company.addPerson(name);
+  async function addMailUser(name, { connected = true, ...user } = {}) {
+    const person = await company.addPerson(name, user);
     const mailPassword = newId();
     const mailbox = server.addMailbox(person.email, mailPassword);
     const account = { connectorId: 'post', userId: person.id, username: person.email, password: mailPassword };

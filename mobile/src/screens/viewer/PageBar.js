@@ -5,6 +5,7 @@ import { ActivityIndicator } from 'react-native-paper';
 import { IconButton } from '../../components/IconButton.js';
 import { useBottomClearance } from '../../components/Screen.js';
 import { Text } from '../../components/Text.js';
+import { useToastsAbove } from '../../components/Toast.js';
 import { Touchable } from '../../components/Touchable.js';
 import { makeStyles } from '../../theme/index.js';
 import { JumpSheet } from './JumpSheet.js';
@@ -15,6 +16,7 @@ export function PageBar({ page, pageCount, zoom, onGoTo, onZoom }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const [jumping, setJumping] = useState(false);
+  useToastsAbove();
   return (
     <View style={[styles.bar, { paddingBottom: useBottomClearance() }]}>
       <View style={styles.capsule}>

@@ -10,7 +10,7 @@ export const viewer = {
   onServer: 'It opens on the server, not on your phone.',
   sendToChat: 'Send to chat',
   page: 'Page {{page}}',
-  counter: 'Page {{page}} of {{pageCount}}. Go to page',
+  counter: 'Page {{page}} / {{pageCount}}. Go to page',
   morePages: 'Preparing the other pages',
   previous: 'Previous page',
   next: 'Next page',

@@ -10,7 +10,7 @@ export const viewer = {
   onServer: '端末ではなくサーバーで開きます。',
   sendToChat: 'チャットに送る',
   page: '{{page}}ページ',
-  counter: '{{pageCount}}ページ中{{page}}ページ。ページを移動',
+  counter: '{{page}} / {{pageCount}} ページ。ページを移動',
   morePages: '残りのページを準備中',
   previous: '前のページ',
   next: '次のページ',

@@ -71,7 +71,9 @@ export function Locked({ job, unlock }) {
   const [asking, setAsking] = useState(true);
   return asking ? (
     <>
-      <Skeleton />
+      <View aria-hidden>
+        <Skeleton />
+      </View>
       <PasswordSheet job={job} unlock={unlock} onClose={() => setAsking(false)} />
     </>
   ) : (

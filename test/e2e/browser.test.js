@@ -147,6 +147,11 @@ describe('the secure browser', needsChromium(), () => {
     await chooseFromMenu(page, 'Forward');
     await web.getByText('How to claim').waitFor();
     await chooseFromMenu(page, 'Close tab');
+    await button(page, 'Remove Help').waitFor();
+    for (const online of [false, true]) {
+      await setPhone(page, { online });
+      await eventually(async () => assert.equal(await button(page, 'Remove Help').isEnabled(), online));
+    }
     await page.getByRole('button', { name: /^Help/ }).click();
     await web.getByText('How to claim').waitFor();
 

@@ -7,12 +7,12 @@ import { makeStyles } from '../../theme/index.js';
 const INDENT = 14;
 
 /** A row that opens a page, with a button beside it, not within it, so that screen readers reach both. */
-export function RemovableRow({ icon, depth = 0, selected, removeLabel, onRemove, ...row }) {
+export function RemovableRow({ icon, depth = 0, selected, removeLabel, canRemove = true, onRemove, ...row }) {
   const styles = useStyles();
   return (
     <View style={[styles.frame, selected && styles.selected, { paddingLeft: depth * INDENT }]}>
       <Row {...row} aria-current={selected} leading={<Icon name={icon} tone="accent" />} style={styles.row} />
-      <IconButton icon="close" tone="secondary" label={removeLabel} onPress={onRemove} />
+      <IconButton icon="close" tone="secondary" label={removeLabel} disabled={!canRemove} onPress={onRemove} />
     </View>
   );
 }

@@ -15,7 +15,7 @@ import { Row } from '../../components/Row.js';
 import { ScrollBody } from '../../components/Screen.js';
 import { StateMessage } from '../../components/StateMessage.js';
 import { Text } from '../../components/Text.js';
-import { usePolicy } from '../../session/context.js';
+import { useOnline, usePolicy } from '../../session/context.js';
 import { AddressBar } from './AddressBar.js';
 import { RemovableRow } from './RemovableRow.js';
 import { TabList } from './TabList.js';
@@ -27,6 +27,7 @@ function Bookmarks({ onOpen }) {
   const { t } = useTranslation();
   const { items, error, isPending, refetch, hasNextPage, fetchNextPage } = useApiList(BOOKMARKS, fetchBookmarks);
   const { remove } = useBookmarkChanges();
+  const online = useOnline();
   if (error)
     return (
       <Banner
@@ -51,6 +52,7 @@ function Bookmarks({ onOpen }) {
           subtitle={new URL(bookmark.url).hostname}
           onPress={() => onOpen(bookmark.url)}
           removeLabel={t('common.remove', { name: bookmark.title })}
+          canRemove={online}
           onRemove={() => remove(bookmark)}
         />
       ))}

@@ -86,6 +86,15 @@ describe('pages through the gateway', () => {
     }
   });
 
+  it('keep the app’s own compression when there is nothing to rewrite', async () => {
+    const { ask } = await enter();
+    const script = gzipSync('start()');
+    world.crm.pages['/app.js'] = answerWith({ 'content-type': 'text/javascript', 'content-encoding': 'gzip' }, script);
+    const { bytes, headers } = await ask('/app.js', { headers: { 'accept-encoding': 'gzip, br' } });
+    assert.deepEqual([bytes, headers['content-encoding']], [script, 'gzip']);
+    assert.equal((await ask('/app.js')).text, 'start()');
+  });
+
   it('are never out of date, however often the same one came before', async () => {
     const { ask, company, origin } = await enter();
     for (const total of [100, 100, 100, 200, 200, 200]) {

@@ -49,7 +49,7 @@ function startAnswer(exchange, res, status, upstream, cookies) {
   if (isPage || WORKER_DESTINATIONS.includes(destination)) headers = pageHeaders(exchange, headers, scripts);
   if (hasBody && status !== 206 && WITH_LINKS.test(type)) {
     const mayRemember = req.method === 'GET' && !/no-store/i.test(upstream['cache-control']);
-    return answerRewritten(exchange, res, { status, headers, mayRemember, isHtml, scripts });
+    return answerRewritten(exchange, res, { status, headers, mayRemember, page: { isHtml, scripts } });
   }
   res.writeHead(status, headers);
   // A page counts an event stream as open from its headers, however late the first event is.

@@ -27,11 +27,8 @@ export function RoomRow({ room, onLongPress }) {
   const unread = useRoomUnread(room.id);
   const { text, tone = 'secondary' } = useSecondLine(room, unread);
   const time = useFormat().recent(room.lastMessageAt);
-  const name = unread ? t('common.withUnread', { name: room.title, count: unread }) : room.title;
-  const label = [name, room.pinned && t('chat.pinned'), room.muted && t('chat.muted'), text, time];
   return (
     <Row
-      label={label.filter(Boolean).join(', ')}
       leading={<Avatar name={room.title} size={52} />}
       onPress={() => router.push(`/chat/${room.id}`)}
       onLongPress={onLongPress}
@@ -41,7 +38,7 @@ export function RoomRow({ room, onLongPress }) {
           <Text bold numberOfLines={1} style={styles.title}>
             {room.title}
           </Text>
-          {room.muted && <Icon name="bell-off-outline" size={15} tone="secondary" />}
+          {room.muted && <Icon name="bell-off-outline" label={t('chat.muted')} size={15} tone="secondary" />}
         </View>
         <Text variant="meta" tone="secondary">
           {time}
@@ -51,8 +48,8 @@ export function RoomRow({ room, onLongPress }) {
         <Text variant="caption" tone={tone} numberOfLines={1} style={styles.preview}>
           {text}
         </Text>
-        {room.pinned && <Icon name="pin-outline" size={16} tone="secondary" />}
-        <Badge count={unread} fill="primary" />
+        {room.pinned && <Icon name="pin-outline" label={t('chat.pinned')} size={16} tone="secondary" />}
+        <Badge count={unread} label={t('chat.unreadCount', { count: unread })} fill="primary" />
       </View>
     </Row>
   );

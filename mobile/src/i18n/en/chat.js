@@ -60,7 +60,6 @@ export const chat = {
   deletedMessage: 'Message deleted',
   status: { sending: 'Sending', failed: 'Not sent', sent: 'Sent', read: 'Read' },
   notSentRetry: 'Not sent. Retry',
-  openFile: 'Open {{name}}',
   openPhoto: 'Open the photo {{name}}',
   opensInViewer: 'opens in the viewer',
 

@@ -60,7 +60,6 @@ export const chat = {
   deletedMessage: 'メッセージは削除されました',
   status: { sending: '送信中', failed: '未送信', sent: '送信済み', read: '既読' },
   notSentRetry: '未送信です。再送する',
-  openFile: '{{name}}を開く',
   openPhoto: '写真 {{name}}を開く',
   opensInViewer: 'ビューアで開きます',
 

@@ -52,7 +52,7 @@ export function Attachment({ message: { kind, file }, onLongPress }) {
   const isImage = kind === 'inlineImage';
   return (
     <Touchable
-      label={t(isImage ? 'chat.openPhoto' : 'chat.openFile', { name: file.name })}
+      label={isImage ? t('chat.openPhoto', { name: file.name }) : undefined}
       onPress={() => router.push(`/file/${file.id}`)}
       onLongPress={onLongPress}
     >

@@ -20,22 +20,16 @@ export function MailRow({ mail, isOutgoing, ...props }) {
     ? mail.to.slice(0, 5).join(', ') || t('mail.noRecipient')
     : mail.fromName || mail.from || t('mail.noSender');
   const subject = mail.subject || t('mail.noSubject');
-  const states = [unread && 'unread', flagged && 'flagged', hasAttachments && 'attachments'].filter(Boolean);
-  const spoken = [person, subject, time, label?.name, ...states.map((state) => t(`mail.filters.${state}`))];
 
   return (
-    <Row
-      label={[...spoken, mail.preview].filter(Boolean).join(', ')}
-      leading={<Avatar name={person} />}
-      style={styles.row}
-      {...props}
-    >
+    <Row leading={<Avatar name={person} />} style={styles.row} {...props}>
       <View style={styles.line}>
         <Text numberOfLines={1} bold={unread} style={[styles.words, !unread && styles.read]}>
           {person}
         </Text>
         {answered && <Icon name="reply" size={16} tone="secondary" />}
-        {hasAttachments && <Icon name="paperclip" size={16} tone="secondary" />}
+        {hasAttachments && <Icon name="paperclip" size={16} tone="secondary" label={t('mail.filters.attachments')} />}
+        {unread && <Icon name="circle" size={9} tone="accent" label={t('mail.filters.unread')} />}
         <Text variant="meta" bold={unread} tone={unread ? 'accent' : 'secondary'}>
           {time}
         </Text>
@@ -44,7 +38,7 @@ export function MailRow({ mail, isOutgoing, ...props }) {
         <Text variant="caption" numberOfLines={1} bold={unread} style={styles.words}>
           {subject}
         </Text>
-        {flagged && <Icon name="flag" size={16} tone="error" />}
+        {flagged && <Icon name="flag" size={16} tone="error" label={t('mail.filters.flagged')} />}
       </View>
       <View style={styles.line}>
         <Text variant="caption" tone="secondary" numberOfLines={1} style={styles.words}>

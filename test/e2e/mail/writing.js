@@ -46,7 +46,7 @@ describe('writing mail', needsChromium(), () => {
       attachments,
     });
     const page = await phones.open(emi, { path: '/mail' });
-    await button(page, 'Inbox, change folder').click();
+    await button(page, /change folder$/).click();
     await button(page, 'Signature').click();
     await field(page, 'Signature').fill('Emi, Sales');
     await button(page, 'Save').click();
@@ -90,7 +90,7 @@ describe('writing mail', needsChromium(), () => {
     await button(page, 'Back').click();
     await see(page, 'Kept in Drafts');
 
-    await button(page, 'Inbox, change folder').click();
+    await button(page, /change folder$/).click();
     await button(page, 'Drafts').click();
     await shown(page, 'Forty cases').click();
     await button(page, 'Remove nobody@hinode.example').click();

@@ -24,7 +24,7 @@ export function useEventWords() {
   }
 
   const spoken = (event) =>
-    [title(event), format.longDate(event.from), hours(event), event.location, standing(event)]
+    [title(event), hours(event), event.location, standing(event), format.longDate(event.from)]
       .filter(Boolean)
       .join(', ');
   return { title, hours, standing, spoken };

@@ -19,26 +19,27 @@ export function WeekStrip({ days, chosen, now, overColumns, onChoose, onTurn }) 
           const isToday = isSameDay(day, now);
           const isFilled = overColumns ? isToday : isSameDay(day, chosen);
           return (
-            <Touchable
-              key={+day}
-              label={longDate(day)}
-              aria-current={isFilled && 'date'}
-              onPress={() => onChoose(day)}
-              style={styles.day}
-            >
-              <Text variant="meta" tone="secondary" maxFontSizeMultiplier={GRID_TEXT_SCALE}>
+            <View key={+day} style={styles.day}>
+              <Text aria-hidden variant="meta" tone="secondary" maxFontSizeMultiplier={GRID_TEXT_SCALE}>
                 {formatDate(day, 'EEEEE', { locale })}
               </Text>
-              <View style={[styles.circle, isToday && styles.today, isFilled && styles.filled]}>
-                <Text
-                  bold
-                  tone={isFilled ? 'onFill' : isToday ? 'accent' : 'text'}
-                  maxFontSizeMultiplier={GRID_TEXT_SCALE}
-                >
-                  {day.getDate()}
-                </Text>
-              </View>
-            </Touchable>
+              <Touchable
+                label={longDate(day)}
+                aria-current={isFilled && 'date'}
+                onPress={() => onChoose(day)}
+                style={styles.target}
+              >
+                <View style={[styles.circle, isToday && styles.today, isFilled && styles.filled]}>
+                  <Text
+                    bold
+                    tone={isFilled ? 'onFill' : isToday ? 'accent' : 'text'}
+                    maxFontSizeMultiplier={GRID_TEXT_SCALE}
+                  >
+                    {day.getDate()}
+                  </Text>
+                </View>
+              </Touchable>
+            </View>
           );
         })}
       </Swipe>
@@ -46,11 +47,12 @@ export function WeekStrip({ days, chosen, now, overColumns, onChoose, onTurn }) 
   );
 }
 
-const useStyles = makeStyles(({ colors, radius, space }) => ({
-  strip: { marginHorizontal: space.gutter, marginVertical: 8, overflow: 'hidden' },
+const useStyles = makeStyles(({ colors, radius, size, space }) => ({
+  strip: { marginHorizontal: space.gutter, marginTop: 8, marginBottom: 4, overflow: 'hidden' },
   overColumns: { marginLeft: space.gutter + HOUR_LABEL_WIDTH },
   days: { flexDirection: 'row' },
-  day: { flex: 1, alignItems: 'center', gap: 3 },
+  day: { flex: 1, alignItems: 'center' },
+  target: { alignSelf: 'stretch', alignItems: 'center', justifyContent: 'center', minHeight: size.touch },
   circle: { width: 35, height: 35, alignItems: 'center', justifyContent: 'center', borderRadius: radius.round },
   today: { backgroundColor: colors.selected },
   filled: { backgroundColor: colors.primary },

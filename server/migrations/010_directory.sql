@@ -9,14 +9,14 @@ CREATE TABLE org_units (
   tenant_id text NOT NULL REFERENCES tenants,
   parent_id text COLLATE "C" REFERENCES org_units,
   name text NOT NULL,
-  sort_order integer NOT NULL
+  sort_order integer NOT NULL,
+  UNIQUE (tenant_id, id)
 );
-CREATE INDEX org_units_by_tenant ON org_units (tenant_id);
 
 CREATE TABLE directory_people (
   id text COLLATE "C" PRIMARY KEY,
-  tenant_id text NOT NULL REFERENCES tenants,
-  unit_id text COLLATE "C" NOT NULL REFERENCES org_units,
+  tenant_id text NOT NULL,
+  unit_id text COLLATE "C" NOT NULL,
   arrival bigint GENERATED ALWAYS AS IDENTITY,
   employee_id text NOT NULL,
   name text NOT NULL,
@@ -29,7 +29,10 @@ CREATE TABLE directory_people (
   email text COLLATE "C" NOT NULL,
   status text NOT NULL CHECK (status IN ('active', 'left')),
   sort_key text COLLATE "C" NOT NULL,
-  search_text text NOT NULL
+  search_text text NOT NULL,
+  -- The directory's version when this person last changed.
+  version integer NOT NULL,
+  FOREIGN KEY (tenant_id, unit_id) REFERENCES org_units (tenant_id, id)
 );
 -- Not unique: a shop's staff share an address, and someone hired again keeps theirs under a new employee id.
 CREATE INDEX directory_people_by_email ON directory_people (tenant_id, email);

@@ -11,11 +11,10 @@ async function linkAccounts(tx, tenantId, users) {
 export const linkNewUser = (_services, tx, user) => linkAccounts(tx, user.tenantId, [user]);
 
 /**
- * Brings the accounts of changed people, as they were and as they are, into line: each is linked by its email, and a
- * leaver's is disabled. Returns the emails of the accounts `disabled`, and of a last administrator who was `kept`.
+ * Brings the accounts with these emails into line with the directory: each is linked to its person, and a leaver's is
+ * disabled. Returns the emails of the accounts `disabled`, and of a last administrator who was `kept`.
  */
-export async function followPeople(services, tx, by, people) {
-  const emails = [...new Set(people.map((person) => person.email))];
+export async function followEmails(services, tx, by, emails) {
   const users = await findUsersByEmail(tx, by.tenant.id, emails);
   const holders = await linkAccounts(tx, by.tenant.id, users);
   const leavers = new Set(holders.filter(({ status }) => status === 'left').map(({ email }) => email));

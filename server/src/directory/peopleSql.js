@@ -1,3 +1,6 @@
+import { prepared } from '../platform/database.js';
+import { searchTextOf, sortKeyOf } from './searchText.js';
+
 const COLUMNS = {
   id: 'id',
   tenantId: 'tenant_id',
@@ -29,23 +32,33 @@ export const selectPerson = (db, tenantId, id) =>
 export const selectPeopleInOrder = (db, ids) =>
   db.rows(`SELECT ${PERSON} FROM directory_people WHERE id = ANY ($1) ORDER BY array_position($1, id)`, [ids]);
 
-export const selectEveryone = (db, tenantId) =>
-  db.rows(`SELECT ${PERSON} FROM directory_people WHERE tenant_id = $1 ORDER BY arrival`, [tenantId]);
-
-export const selectRosterEntries = (db, tenantId) =>
-  db.rows(
-    `SELECT id, unit_id AS "unitId", title, status = 'left' AS "hasLeft", sort_key AS "sortKey", search_text AS text
-     FROM directory_people WHERE tenant_id = $1 ORDER BY sort_key`,
+/** As one string, which costs little to receive and to hand to a thread. */
+export async function selectEveryoneAsJson(db, tenantId) {
+  const { json } = await db.row(
+    `SELECT json_agg(person)::text AS json
+     FROM (SELECT ${PERSON} FROM directory_people WHERE tenant_id = $1 ORDER BY arrival) person`,
     [tenantId],
   );
+  return json ?? '[]';
+}
+
+export const selectRosterEntries = (db, tenantId, afterVersion) =>
+  db.rows(
+    `SELECT id, unit_id AS "unitId", title, status = 'left' AS "hasLeft", sort_key AS "sortKey", search_text AS text
+     FROM directory_people WHERE tenant_id = $1 AND version > $2 ORDER BY sort_key`,
+    [tenantId, afterVersion],
+  );
+
+export const countPeople = async (db, tenantId) =>
+  (await db.row('SELECT count(*)::int FROM directory_people WHERE tenant_id = $1', [tenantId])).count;
 
 // Materialised, so that a planner without fresh statistics cannot start from the company's whole directory.
-export const selectByPhone = (db, tenantId, number) =>
-  db.rows(
-    `WITH holders AS MATERIALIZED (SELECT * FROM directory_people WHERE phones @> ARRAY[$2])
-     SELECT name, company, ${UNIT_PATH} FROM holders WHERE tenant_id = $1 AND status = 'active'`,
-    [tenantId, number],
-  );
+const BY_PHONE = prepared(
+  `WITH holders AS MATERIALIZED (SELECT * FROM directory_people WHERE phones @> ARRAY[$2])
+   SELECT name, company, ${UNIT_PATH} FROM holders WHERE tenant_id = $1 AND status = 'active'`,
+);
+
+export const selectByPhone = (db, tenantId, number) => db.rows(BY_PHONE, [tenantId, number]);
 
 export const selectPhoneHolders = (db, tenantId) =>
   db.rows(
@@ -67,16 +80,21 @@ export const hasPeople = async (db, unitId) =>
   Boolean(await db.row('SELECT id FROM directory_people WHERE unit_id = $1 LIMIT 1', [unitId]));
 
 function toRecord(person) {
-  const record = { sort_key: person.sortKey, search_text: person.searchText };
+  const record = { sort_key: sortKeyOf(person), search_text: searchTextOf(person) };
   for (const field in COLUMNS) record[COLUMNS[field]] = person[field];
   return record;
 }
 
-export const savePeople = (db, people) =>
+/** People as `saveBatch` takes them, with what orders them and what finds them. */
+export const asBatch = (people) => JSON.stringify(people.map(toRecord));
+
+export const saveBatch = (db, tenantId, batch) =>
   db.query(
-    `INSERT INTO directory_people (${STORED}) SELECT ${STORED} FROM json_populate_recordset(NULL::directory_people, $1)
-     ON CONFLICT (id) DO UPDATE SET ${STORED.slice(2).map((column) => `${column} = excluded.${column}`)}`,
-    [JSON.stringify(people.map(toRecord))],
+    `INSERT INTO directory_people (${STORED}, version)
+     SELECT ${STORED}, (SELECT version FROM directory_versions WHERE tenant_id = $1)
+     FROM json_populate_recordset(NULL::directory_people, $2)
+     ON CONFLICT (id) DO UPDATE SET ${[...STORED.slice(2), 'version'].map((name) => `${name} = excluded.${name}`)}`,
+    [tenantId, batch],
   );
 
 export const deletePerson = (db, id) => db.query('DELETE FROM directory_people WHERE id = $1', [id]);

@@ -1,7 +1,7 @@
 import { LRUCache } from 'lru-cache';
 import { Problem } from '../platform/problem.js';
 import { perProcess } from '../platform/process.js';
-import { selectRosterEntries } from './peopleSql.js';
+import { countPeople, selectRosterEntries } from './peopleSql.js';
 import { AFTER_NAMES, toSearchable } from './searchText.js';
 import { createSieve } from './sieve.js';
 import { selectUnits } from './unitsSql.js';
@@ -26,13 +26,24 @@ function groupPositions(entries) {
   return groups;
 }
 
-async function loadRoster(tx, tenantId, version) {
+/** Everyone in order. Only those who changed since the roster that is `held` are read, unless someone was removed. */
+async function loadPeople(tx, tenantId, held) {
+  const changed = await selectRosterEntries(tx, tenantId, held?.version ?? 0);
+  if (!held) return changed;
+  const changedIds = new Set(changed.map((person) => person.id));
+  const people = held.entries.filter((person) => !changedIds.has(person.id)).concat(changed);
+  if (people.length > (await countPeople(tx, tenantId))) return loadPeople(tx, tenantId);
+  return people.sort((one, other) => (one.sortKey < other.sortKey ? -1 : 1));
+}
+
+async function loadRoster(tx, tenantId, version, held) {
   const tree = buildTree(await selectUnits(tx, tenantId));
   const roleKeys = new Map();
-  const entries = (await selectRosterEntries(tx, tenantId)).map(({ id, unitId, title, hasLeft, sortKey, text }) => {
+  const entries = (await loadPeople(tx, tenantId, held)).map(({ id, unitId, title, hasLeft, sortKey, text }) => {
     if (!roleKeys.has(title)) roleKeys.set(title, nameKey(title));
     const node = tree.byId.get(unitId);
-    return { id, node, roleKey: roleKeys.get(title), hasLeft, sortKey, text, namesEnd: text.indexOf(AFTER_NAMES) };
+    const namesEnd = text.indexOf(AFTER_NAMES);
+    return { id, unitId, node, title, roleKey: roleKeys.get(title), hasLeft, sortKey, text, namesEnd };
   });
   const unitMembers = tree.nodes.map(() => []);
   for (const entry of entries) unitMembers[entry.node.position].push(entry);
@@ -55,7 +66,8 @@ const rostersOf = perProcess(
       maxSize: MOST_PEOPLE_HELD,
       sizeCalculation: ({ tree, entries }) => Math.min(tree.nodes.length + entries.length, MOST_PEOPLE_HELD),
       ignoreFetchAbort: true,
-      fetchMethod: (tenantId) => readDirectory(db, tenantId, (tx, version) => loadRoster(tx, tenantId, version)),
+      fetchMethod: (tenantId, held) =>
+        readDirectory(db, tenantId, (tx, version) => loadRoster(tx, tenantId, version, held)),
     }),
 );
 
@@ -63,7 +75,7 @@ const rostersOf = perProcess(
  * A company's units, and just enough of its people to count, order and search them. It is held in memory because a
  * Japanese search word is often two characters, too short for a trigram index. It is never older than the request.
  */
-export async function rosterOf(services, tenantId) {
+async function rosterOf(services, tenantId) {
   const rosters = rostersOf(services);
   const version = await directoryVersion(services.db, tenantId);
   let roster = await rosters.fetch(tenantId);

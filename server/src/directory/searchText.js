@@ -17,7 +17,7 @@ export function termsOf(query) {
   return [...new Set(words.length > 0 ? words : terms)];
 }
 
-function sortKeyOf({ id, name, reading }) {
+export function sortKeyOf({ id, name, reading }) {
   const words = searchTerms(reading || name).join(' ');
   // A phone book files ga with ka. Past U+FFFF, PostgreSQL and JavaScript would disagree on the order.
   const key = words
@@ -27,14 +27,7 @@ function sortKeyOf({ id, name, reading }) {
   return `${key.slice(0, SORTED_CHARACTERS)}\t${id}`;
 }
 
-function searchTextOf({ name, reading, title, email, extension, phones }) {
+export function searchTextOf({ name, reading, title, email, extension, phones }) {
   const rest = [...[title, email, extension].map(toSearchable), ...phones, ...phones.map(withTrunkZero)];
   return `${toSearchable(name)} ${toSearchable(reading)}${AFTER_NAMES}${rest.join(' ')}`;
 }
-
-/** A person as they are stored: with what orders them and what finds them. */
-export const withSearchFields = (person) => ({
-  ...person,
-  sortKey: sortKeyOf(person),
-  searchText: searchTextOf(person),
-});

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, before, describe, it } from 'node:test';
-import { addDirectory } from '../../helpers/directory.js';
+import { addDirectory, namesOf } from '../../helpers/directory.js';
 import { outcome } from '../../helpers/http.js';
 import { startInro } from '../../helpers/inro.js';
 
@@ -29,6 +29,22 @@ describe('editing the directory', () => {
     assert.equal(outcome(await admin.delete(`${PEOPLE}/${id}`)), '204');
     assert.equal(outcome(await admin.delete(`${UNITS}/${unit.id}`)), '204');
     assert.equal(await unitNamed('Research'), undefined);
+  });
+
+  it('lists people in order and under their units after each kind of change', async () => {
+    const staff = 'name,unit\nBea,HR\nDan,HR\nFay,Lab';
+    const { admin, search, personNamed, unitNamed } = await addDirectory(inro, { staff });
+    const [bea, dan, lab] = await Promise.all([personNamed('Bea'), personNamed('Dan'), unitNamed('Lab')]);
+    const listed = async (q = '') => namesOf(await search({ q })).join(' ');
+
+    await admin.patch(`${PEOPLE}/${bea.id}`, { name: 'Eva', unitId: lab.id });
+    assert.equal(await listed(), 'Dan Eva Fay');
+    await admin.patch(`${UNITS}/${lab.id}`, { name: 'Research' });
+    assert.equal(await listed('research'), 'Eva Fay');
+    await admin.delete(`${PEOPLE}/${dan.id}`);
+    await admin.post(PEOPLE, { name: 'Ada', unitId: lab.id });
+    assert.equal((await admin.get('/directory/tree')).body.headCount, 3);
+    assert.equal(await listed(), 'Ada Eva Fay');
   });
 
   it('refuses employees, other companies and bad values', async () => {

@@ -68,7 +68,7 @@ describe('importing people', () => {
       ['2,Jun,HR,1234-5678', /^Row 6, column 電話番号: "1234-5678" is not a phone number/],
       ['2,Jun,HR,8.13123E+10', /^Row 6, column 電話番号: .* may have lost digits/],
       ['2,#REF!,HR', /^Row 6, column Name: .* error of a formula/],
-      ['2,J\0un,HR', /^Row 6, column Name: .* garbled/],
+      ['2,J\0un,HR', /^Row 6, column Name: .* not text/],
       ['2,Jun,HR,,jun.hinode.example', /^Row 6, column email: .*Invalid email/],
       ['2,Jun,HR,,,retired', /^Row 6, column status: "retired" is neither/],
       ['01,Jun,HR', /^Row 6, column id: row 4 has the id/],

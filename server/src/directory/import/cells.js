@@ -1,6 +1,6 @@
 import { limits } from '@inro/rules/limits.js';
 import { parsePhone } from '@inro/rules/phones.js';
-import { notAPhoneNumber } from '../people.js';
+import { notAPhoneNumber } from '../personRecord.js';
 import { MOST_PHONES, personSchema, unitSchema } from '../schemas.js';
 import { toSearchable } from '../searchText.js';
 import { REQUIRED_FIELDS } from './columns.js';
@@ -12,8 +12,7 @@ const STATUSES = new Map(
 );
 
 const NOTHING = /^(?:[\p{Pd}ーｰ−]+|n\/a|null|none|なし|無し)$/iu;
-const GARBLED = /[\ufffd\p{Cc}‚ƒ†‡ˆ‰‹›˜˛ˇ˘˙˝]/u;
-const GARBLED_NAME = /[Ÿ•¡¢¤¦¨¬¯±¶¸¼-¿÷]|[ŒŠŽ][^\p{L}.]|^[‘’“”–—]/u;
+const NOT_TEXT = /[\ufffd\p{Cc}]/u;
 const FORMULA_ERROR = /^#(?:N\/A|[A-Z/0]+[!?])$/;
 const WITH_EXPONENT = /^(\d)[.,](\d+)E\+(\d+)$/i;
 const FORMATTED_AS_AMOUNT = /^(\d+|\d{1,3}(?:[,. ]\d{3})+)(?:[.,]00?)?$/;
@@ -86,8 +85,7 @@ export function readCell(field, raw, region) {
     .trim()
     .replace(/[^\S\u3000]+/g, (gap) => (gap.includes('\n') ? lineBreak : ' '))
     .replace(/^="(.*)"$/, '$1');
-  if (GARBLED.test(cell) || (field === 'name' && GARBLED_NAME.test(cell)))
-    throw refusal(cell, "is garbled. Name the file's encoding, such as cp932, or save it as xlsx");
+  if (NOT_TEXT.test(cell)) throw refusal(cell, "holds a character that is not text. Check the file's encoding");
   if (FORMULA_ERROR.test(cell)) throw refusal(cell, 'is the error of a formula');
   const isRequired = REQUIRED_FIELDS.includes(field);
   if (isRequired && !cell) throw new CellFault('the cell is empty');

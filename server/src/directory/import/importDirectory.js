@@ -1,99 +1,83 @@
-import { limits } from '@inro/rules/limits.js';
+import { limits, MINUTE } from '@inro/rules/limits.js';
+import pLimit from 'p-limit';
+import { Piscina } from 'piscina';
 import { recordAudit } from '../../audit/index.js';
 import { Problem } from '../../platform/problem.js';
-import { followPeople } from '../accounts.js';
-import { blankPerson, withChanges } from '../people.js';
-import { refreshStatistics, savePeople, selectEveryone } from '../peopleSql.js';
-import { withSearchFields } from '../searchText.js';
+import { perProcess } from '../../platform/process.js';
+import { followEmails } from '../accounts.js';
+import { refreshStatistics, saveBatch, selectEveryoneAsJson } from '../peopleSql.js';
 import { saveUnits, selectUnits } from '../unitsSql.js';
 import { changeDirectory } from '../versionSql.js';
-import { readCsv } from './csv.js';
-import { collectFaults, unreadableFile } from './faults.js';
-import { matchPeople, placeInUnits } from './matching.js';
-import { readRows } from './rows.js';
-import { isWorkbook, readWorkbook } from './workbook.js';
 
-const PEOPLE_PER_STATEMENT = 2000;
+const IMPORTS_AT_ONCE = 2;
+// Memory and time are capped, since a small workbook can describe billions of cells.
+const HEAP_MB = 1536;
+const LONGEST_PLANNING_MS = 3 * MINUTE;
+const PAST_A_CAP = ['ERR_WORKER_OUT_OF_MEMORY', 'AbortError'];
+// Nearly all that reading allocates dies young.
+const YOUNG_HEAP_MB = 192;
 const ROLL_BACK = Symbol('dry run');
 
-async function readTable(bytes, encoding) {
-  if (bytes.length > limits.importBytes) {
-    throw new Problem('too_large', { message: `A file may have ${limits.importBytes / 2 ** 20} MB.` });
-  }
-  const table = await (isWorkbook(bytes) ? readWorkbook(bytes) : readCsv(bytes, encoding));
-  if (table.rows.length === 0) throw unreadableFile('The file lists nobody below its header.');
-  return table;
-}
+// Imports wait here, where they hold no database connection.
+const queueOf = perProcess(() => pLimit(IMPORTS_AT_ONCE));
 
-function ignoredHeadings({ columns, headings }) {
-  const used = Object.values(columns).map((column) => column.index);
-  return headings.filter((heading, index) => heading.trim() && !used.includes(index));
-}
-
-/** What to write, as `{before, after}` for each person who is new or differs. */
-function planEdits(rows, matches, tenant) {
-  return rows.flatMap((row) => {
-    const before = matches.get(row) ?? blankPerson(tenant);
-    const after = withChanges(before, { mobiles: before.mobiles, ...row.changes }, tenant);
-    const isSame = Object.keys(before).every((field) => String(before[field]) === String(after[field]));
-    return isSame ? [] : { before, after };
+const threadsOf = perProcess((services) => {
+  const threads = new Piscina({
+    filename: import.meta.resolve('./planThread.js'),
+    name: 'planImport',
+    minThreads: 0,
+    maxThreads: IMPORTS_AT_ONCE,
+    idleTimeout: MINUTE,
+    resourceLimits: { maxOldGenerationSizeMb: HEAP_MB, maxYoungGenerationSizeMb: YOUNG_HEAP_MB },
   });
+  services.onStop(() => threads.destroy());
+  return threads;
+});
+
+async function planOnThread(services, input) {
+  const { refusal, ...plan } = await threadsOf(services)
+    .run(input, { signal: AbortSignal.timeout(LONGEST_PLANNING_MS) })
+    .catch((error) => {
+      if (!PAST_A_CAP.includes(error.code ?? error.name)) throw error;
+      throw new Problem('too_large', { message: 'This file has too many cells. Save only the people, as CSV.' });
+    });
+  if (refusal) throw new Problem(refusal.code, refusal);
+  return plan;
 }
 
-async function write(tx, units, people) {
-  const isLarge = people.length > PEOPLE_PER_STATEMENT;
-  await saveUnits(tx, units);
+async function write(tx, tenantId, { newUnits, batches }) {
+  const isLarge = batches.length > 1;
+  await saveUnits(tx, newUnits);
   if (isLarge) await refreshStatistics(tx);
-  // Each batch is prepared while the database stores the one before.
-  let storing;
-  for (let start = 0; start < people.length; start += PEOPLE_PER_STATEMENT) {
-    const batch = people.slice(start, start + PEOPLE_PER_STATEMENT).map(withSearchFields);
-    await storing;
-    storing = savePeople(tx, batch);
-  }
-  await storing;
+  for (const batch of batches) await saveBatch(tx, tenantId, batch);
   if (isLarge) await refreshStatistics(tx);
 }
 
-async function apply(services, tx, by, { rows, faults, markMissingLeft }) {
-  const { tenant } = by;
-  const units = placeInUnits(rows, await selectUnits(tx, tenant.id), tenant.id);
-  const { matches, missing } = matchPeople(rows, await selectEveryone(tx, tenant.id), faults);
-  const absent = missing.filter((person) => person.status === 'active');
-  const listed = planEdits(rows, matches, tenant);
-  const leaving = markMissingLeft ? absent.map((before) => ({ before, after: { ...before, status: 'left' } })) : [];
-  const edits = listed.concat(leaving);
-
-  await write(
-    tx,
-    units,
-    edits.map((edit) => edit.after),
-  );
-  const accounts = await followPeople(services, tx, by, edits.flatMap(Object.values));
-  const added = rows.length - matches.size;
-  const counts = {
-    added,
-    changed: listed.length - added,
-    unchanged: rows.length - listed.length,
-    missing: absent.length,
-    markedLeft: leaving.length,
-    unitsAdded: units.length,
-  };
-  await recordAudit(tx, by, 'directory.imported', counts);
-  return { ...counts, accounts };
+async function apply(services, tx, by, request) {
+  const { id, name, region } = by.tenant;
+  const plan = await planOnThread(services, {
+    ...request,
+    tenant: { id, name, region },
+    units: await selectUnits(tx, id),
+    peopleJson: await selectEveryoneAsJson(tx, id),
+  });
+  await write(tx, id, plan);
+  const accounts = await followEmails(services, tx, by, plan.emails);
+  await recordAudit(tx, by, 'directory.imported', plan.counts);
+  return { ...plan.counts, accounts, ...plan.source };
 }
 
 /** Imports a CSV or xlsx file, all of it or none. A dry run does the same work and then rolls it back. */
-export async function importDirectory(services, by, bytes, { dryRun = false, markMissingLeft, encoding } = {}) {
-  const table = await readTable(bytes, encoding);
-  const faults = collectFaults(table.columns);
-  const rows = await readRows(table, by.tenant.region, faults);
-  let outcome;
-  await changeDirectory(services.db, by.tenant.id, async (tx) => {
-    outcome = await apply(services, tx, by, { rows, faults, markMissingLeft });
+export async function importDirectory(services, by, file, { dryRun = false, markMissingLeft, encoding } = {}) {
+  if (file.length > limits.importBytes) {
+    throw new Problem('too_large', { message: `A file may have ${limits.importBytes / 2 ** 20} MB.` });
+  }
+  let report;
+  await queueOf(services)(changeDirectory, services.db, by.tenant.id, async (tx) => {
+    report = await apply(services, tx, by, { file, markMissingLeft, encoding });
     if (dryRun) throw ROLL_BACK;
   }).catch((error) => {
     if (error !== ROLL_BACK) throw error;
   });
-  return { dryRun, ...outcome, ...table.source, ignoredColumns: ignoredHeadings(table) };
+  return { dryRun, ...report };
 }

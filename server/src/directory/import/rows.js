@@ -1,7 +1,5 @@
-import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { CellFault, readCell } from './cells.js';
 
-const ROWS_AT_A_STRETCH = 500;
 const MOST_REMEMBERED = 20_000;
 
 /** Reads a column's cells. Units, titles and blanks repeat, and are read once. */
@@ -25,7 +23,7 @@ function toChanges({ unit, ...fields }) {
 }
 
 /** Each row as `{number, unitPath, changes}`. A field whose column the file lacks is not among the changes. */
-export async function readRows({ columns, headings, rows }, region, faults) {
+export function readRows({ columns, headings, rows }, region, faults) {
   const readers = Object.keys(columns).map((field) => [field, columnReader(field, columns[field], region)]);
   const read = [];
   for (const { number, cells } of rows) {
@@ -46,7 +44,6 @@ export async function readRows({ columns, headings, rows }, region, faults) {
       );
     }
     read.push({ number, unitPath: fields.unit, changes: toChanges(fields) });
-    if (read.length % ROWS_AT_A_STRETCH === 0) await letOthersRun();
   }
   faults.throwIfAny();
   return read;

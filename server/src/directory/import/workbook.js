@@ -1,41 +1,46 @@
-import { once } from 'node:events';
-import { Worker } from 'node:worker_threads';
 import { limits } from '@inro/rules/limits.js';
-import pLimit from 'p-limit';
+import { BlobWriter, Uint8ArrayReader, ZipReader, ZipWriter } from '@zip.js/zip.js';
+import readExcelFile from 'read-excel-file/universal';
 import { bestOf, checkHeader, likeliestHeader } from './columns.js';
 import { unreadableFile } from './faults.js';
-import { createTable } from './table.js';
+import { tableOf } from './table.js';
 
-// A sheet at the limit of rows needs over a third of this.
-const HEAP_MB = 1536;
-
-const oneAtATime = pLimit(1);
+const MOST_UNPACKED_BYTES = 8 * limits.importBytes;
 
 export const isWorkbook = (bytes) => bytes.toString('latin1', 0, 4) === 'PK\x03\x04';
 
-// On a thread with capped memory and time, since a small file can describe billions of cells.
-async function readSheets(bytes) {
-  const worker = new Worker(new URL('workbookThread.js', import.meta.url), {
-    workerData: bytes,
-    resourceLimits: { maxOldGenerationSizeMb: HEAP_MB },
-  });
-  try {
-    return (await once(worker, 'message', { signal: AbortSignal.timeout(limits.conversionMs) }))[0];
-  } catch {
-    throw unreadableFile('This workbook is damaged, too large or not xlsx. Save the sheet of people as CSV.');
-  } finally {
-    await worker.terminate();
+/** The reader takes a formula's error for an empty cell, which would erase a stored value. So errors become text. */
+async function withErrorsAsText(parts) {
+  const workbook = new ZipWriter(new BlobWriter(), { level: 0 });
+  for (const part of parts) {
+    const xml = Buffer.from(await part.arrayBuffer()).toString('latin1');
+    await workbook.add(
+      part.filename,
+      new Uint8ArrayReader(Buffer.from(xml.replaceAll(' t="e"', ' t="str"'), 'latin1')),
+    );
   }
+  return workbook.close();
+}
+
+async function readSheets(bytes) {
+  const entries = await new ZipReader(new Uint8ArrayReader(new Uint8Array(bytes))).getEntries();
+  const parts = entries.filter((entry) => /\.(xml|rels)$/.test(entry.filename));
+  const unpackedBytes = parts.reduce((sum, part) => sum + part.uncompressedSize, 0);
+  if (unpackedBytes > MOST_UNPACKED_BYTES) throw new RangeError('Too large');
+  return (await readExcelFile(await withErrorsAsText(parts))).map(({ sheet, data }) => {
+    const rows = data.map((cells) => cells.map((cell) => String(cell ?? '')));
+    return { name: sheet, rows, ...likeliestHeader(rows) };
+  });
 }
 
 /** The table on the one sheet of a workbook that has a header. */
 export async function readWorkbook(bytes) {
-  const sheets = (await oneAtATime(readSheets, bytes)).map((sheet) => ({ ...sheet, ...likeliestHeader(sheet.rows) }));
+  const sheets = await readSheets(bytes).catch(() => {
+    throw unreadableFile('This workbook is damaged, too large or not xlsx. Save the sheet of people as CSV.');
+  });
   const names = sheets.filter((sheet) => sheet.isComplete).map((sheet) => sheet.name);
   if (names.length > 1) throw unreadableFile(`Several sheets list people (${names.join(', ')}). Keep one of them.`);
   const sheet = bestOf(sheets);
   checkHeader(sheet);
-  const table = createTable(sheet);
-  sheet.rows.forEach(table.addRow);
-  return { ...table, source: { sheet: sheet.name } };
+  return { ...tableOf(sheet.rows, sheet), source: { sheet: sheet.name } };
 }

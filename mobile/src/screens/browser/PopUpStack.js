@@ -9,16 +9,15 @@ import { Touchable } from '../../components/Touchable.js';
 import { makeStyles } from '../../theme/index.js';
 import { titleOf } from './titles.js';
 
-function Relative({ tab, icon, relation, spoken, style }) {
+function Relative({ tab, icon, relation, style }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { select } = useTabs();
-  const name = titleOf(t, tab);
   return (
-    <Touchable label={t(spoken, { name })} onPress={() => select(tab.id)} style={[styles.relative, style]}>
+    <Touchable onPress={() => select(tab.id)} style={[styles.relative, style]}>
       <Icon name={icon} size={18} tone="secondary" />
       <Text variant="caption" numberOfLines={1} style={styles.words}>
-        {name}
+        {titleOf(t, tab)}
       </Text>
       <Text variant="meta" tone="secondary">
         {t(relation)}
@@ -41,13 +40,7 @@ export function PopUpStack({ tab }) {
       ))}
       {parent && (
         <>
-          <Relative
-            tab={parent}
-            icon="web"
-            relation="browser.parent"
-            spoken="browser.showParent"
-            style={styles.behind}
-          />
+          <Relative tab={parent} icon="web" relation="browser.parent" style={styles.behind} />
           <View style={styles.card}>
             <Icon name="subdirectory-arrow-right" tone="accent" />
             <View style={styles.words}>
@@ -62,15 +55,7 @@ export function PopUpStack({ tab }) {
           </View>
         </>
       )}
-      {child && (
-        <Relative
-          tab={child}
-          icon="subdirectory-arrow-right"
-          relation="browser.popUp"
-          spoken="browser.showPopUp"
-          style={styles.child}
-        />
-      )}
+      {child && <Relative tab={child} icon="subdirectory-arrow-right" relation="browser.popUp" style={styles.child} />}
     </>
   );
 }

@@ -140,5 +140,10 @@ describe('getting around', needsChromium(), () => {
     await eventually(async () => assert.deepEqual(await namesOf(page.getByRole('tab')), tabs));
     await tapLink(page, budget);
     await see(page, 'Chat is not available');
+
+    await setContractActive(inro.services, company.tenant.id, false);
+    await button(page, 'Sign out').click();
+    await see(page, 'Company code');
+    await seeNo(page, 'Sign in to open your link.');
   });
 });

@@ -3,6 +3,7 @@ import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { Easing, SlideInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Cover } from '../session/Cover.js';
 import { makeStyles } from '../theme/index.js';
 import { motion, size } from '../theme/tokens.js';
 import { Icon } from './Icon.js';
@@ -53,6 +54,7 @@ export function Sheet({ title, label = title, hint, tall, onClose, children }) {
           )}
         </Animated.View>
       </KeyboardAvoidingView>
+      <Cover />
     </Modal>
   );
 }

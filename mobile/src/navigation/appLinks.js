@@ -24,8 +24,8 @@ export function useIncomingLinks() {
   // Whoever signs in after a deliberate sign-out must not be led to the last person's link.
   useEffect(
     () =>
-      session.store.subscribe(({ status, reason }, before) => {
-        if (before.token && status === 'signedOut' && !reason) linksOf(device).setState({ route: null });
+      session.store.subscribe(({ token, reason }, before) => {
+        if (before.token && !token && !reason) linksOf(device).setState({ route: null });
       }),
     [device, session],
   );

@@ -1,33 +1,93 @@
+import { useState } from 'react';
 import { SAMPLE_PASSWORD } from '../../sample/companies.js';
 
+const BACK_IN = 'set App list to “Not checked”, tap “Back to sign-in”, and sign in again.';
+
 const CHECKS = {
-  'Blocklist logout': 'Policy: block screenrecorder. Phone: install it. Sign in: Blocked names the app.',
-  'Allowlist logout': 'Policy: require antivirus, and leave it uninstalled. Sign in: Blocked says it is required.',
-  'Copy disabled': 'Policy: untick “Allow copy and paste”. Press and hold a chat message: there is no Copy.',
-  'Usage hours': 'Policy: weekdays 09:00–18:00. Time: Monday 18:00. Blocked says “outside usage hours”.',
-  'Office file view': 'Open “Spring range proposal.docx” in Files. Its pages show, with no way to download or share.',
-  'Encrypted archive': `Open 契約書一式.7z in Files with ${SAMPLE_PASSWORD}. As another person, try three wrong passwords.`,
-  'Caller ID': 'Ring the phone as a colleague. The card shows name and company; the call log shows only the number.',
-  'Unknown-call blocking': 'Policy: block unknown calls. Ring as a stranger: the call log says it was rejected.',
-  'Chat edit rules': 'Press and hold your own message and edit it. Your photo in “Launch planning” has no Edit.',
-  'Mail label': 'Policy: require a label. Send a mail without one, then with one, and read its header on this page.',
-  'Directory filter': 'Open Directory: only Sales shows. Remove the Sales chip: everyone shows.',
-  'Sign-out cleanup': 'Sign out in Settings. Phone: close and reopen the app. Only Sign-in shows.',
+  'Blocklist logout': {
+    Do: 'under Phone, tick com.example.screenrecorder. Under Policy, set App list to “Block screenrecorder, filedrop”.',
+    See: 'Mika is signed out, and Blocked names the app. Signing in leads there too.',
+    Undo: BACK_IN,
+  },
+  'Allowlist logout': {
+    Do: 'under Policy, set App list to “Require antivirus”.',
+    See: 'Mika is signed out, and Blocked says that the app is required. Signing in leads there too.',
+    Undo: BACK_IN,
+  },
+  'Copy disabled': {
+    Do: 'under Policy, untick “Allow copy and paste”. In Chat, open Sales East, then press and hold a message.',
+    See: 'the menu has no Copy.',
+    Undo: 'tick it again, and Copy appears.',
+  },
+  'Usage hours': {
+    Do: 'under Policy, set Usage hours to “Weekdays 09:00–18:00”. Under Time, press “Monday 18:00”.',
+    See: 'Blocked says “outside usage hours”.',
+    Undo: 'press “Real time” and set Usage hours to “No limit”. Then tap Retry.',
+  },
+  'Office file view': {
+    Do: 'from Home, open Files, Sales drive and “Spring range proposal.docx”.',
+    See: 'its pages, with no way to download or share them.',
+  },
+  'Encrypted archive': {
+    Do: `in Sales drive, open 契約書一式.7z with the password ${SAMPLE_PASSWORD}. Go back, open it again, and give a wrong password three times.`,
+    See: 'first its entries, then “Failed to open”.',
+  },
+  'Caller ID': {
+    Do: 'under Ring the phone, press Ken Mori, whose number is +81312345678.',
+    See: 'a card with his name and company. The phone’s call log shows only the number.',
+    Undo: 'tap the card.',
+  },
+  'Unknown-call blocking': {
+    Do: 'under Policy, tick “Block unknown calls”. Under Ring the phone, press “A stranger”.',
+    See: 'the phone’s call log says “rejected”.',
+    Undo: 'untick it.',
+  },
+  'Chat edit rules': {
+    Do: 'in Chat, open Launch planning and send a message. Press and hold it, tap Edit, change it and save. Then hold the photo.',
+    See: 'the message says “edited”, and the photo’s menu has no Edit.',
+  },
+  'Mail label': {
+    Do: 'under Policy, tick “Require a label on mail”. In Mail, tap the pencil, write to Ken and send. Choose a label and send again.',
+    See: 'an error the first time. Then the mail and its label show under Mail that people sent.',
+    Undo: 'untick it.',
+  },
+  'Directory filter': {
+    Do: 'from Home, open Directory. Then tap the Sales chip to remove it.',
+    See: 'first only Sales, then everyone.',
+    Undo: 'tap the “Company default” chip.',
+  },
+  'Sign-out cleanup': {
+    Do: 'from Home, open Settings and sign out. Under Phone, press “Close and reopen the app”.',
+    See: 'only Sign-in: no mail, chat or file.',
+  },
 };
+const NAMES = Object.keys(CHECKS);
 
 export function ChecksSection() {
+  const [chosen, setChosen] = useState(null);
   return (
-    <section>
-      <h2>The twelve acceptance checks</h2>
-      <p>Sign in as Mika Sato. Undo each change before the next check.</p>
-      {Object.entries(CHECKS).map(([name, steps], position) => (
-        <details key={name}>
-          <summary>
-            {position + 1}. {name}
-          </summary>
-          <p>{steps}</p>
-        </details>
-      ))}
-    </section>
+    <div className="checks">
+      <section>
+        <h2>{chosen ? `Acceptance check: ${chosen}` : 'The twelve acceptance checks'}</h2>
+        <div className="row">
+          {NAMES.map((name, position) => (
+            <button
+              key={name}
+              title={name}
+              aria-pressed={name === chosen}
+              onClick={() => setChosen(name === chosen ? null : name)}
+            >
+              {position + 1}
+            </button>
+          ))}
+        </div>
+        {!chosen && <p>Under Sample logins, press Mika Sato, and tap Sign in on the phone. Then pick a number.</p>}
+        {Object.entries(CHECKS[chosen] ?? {}).map(([step, words]) => (
+          <p key={step}>
+            <strong>{step}:</strong> {words}
+          </p>
+        ))}
+      </section>
+    </div>
   );
 }

@@ -8,7 +8,7 @@ import { PhoneSection } from './PhoneSection.js';
 import { PolicySection } from './PolicySection.js';
 import './workbench.css';
 
-const SECTIONS = [LoginsSection, PolicySection, PhoneSection, CallsSection, OutboxSection, MailSection, ChecksSection];
+const SECTIONS = [LoginsSection, PolicySection, PhoneSection, CallsSection, OutboxSection, MailSection];
 
 /** The app in a phone frame, beside its controls. Each section gets the frame's `appWindow` and its `phone`. */
 export function Workbench() {
@@ -19,6 +19,7 @@ export function Workbench() {
       <iframe title="Inro" src={window.location.href} onLoad={connect} />
       <main>
         <h1>Inro preview</h1>
+        <ChecksSection />
         <div className="sections">
           {app && SECTIONS.map((Section, position) => <Section key={position} {...app} />)}
         </div>

@@ -20,11 +20,11 @@
 }
 .workbench main {
   flex: 1;
-  padding: 16px 28px 16px 0;
+  padding-right: 28px;
   overflow-y: auto;
 }
 .workbench h1 {
-  margin: 0 0 12px;
+  margin: 16px 0 0;
   font-size: 23px;
 }
 .workbench h2 {
@@ -65,6 +65,21 @@
   font: inherit;
   font-weight: 600;
   cursor: pointer;
+}
+.workbench button:hover {
+  background: #cfe4fd;
+}
+.workbench button[aria-pressed='true'] {
+  background: #095ec2;
+  color: #fff;
+}
+/* The steps stay in sight while the controls that they name scroll by. */
+.workbench .checks {
+  position: sticky;
+  top: 0;
+  padding-top: 12px;
+  background: #d6deea;
+  overflow: hidden;
 }
 .workbench input,
 .workbench select,

@@ -36,10 +36,16 @@ export function createChecks({ device, store, http, idleLock, reachability }, ou
     reportAppCheck(http, appCheck).catch(() => (policyOfLastSkip = null));
   }
 
+  async function reportUse() {
+    const answer = await checkIn(http);
+    idleLock.noteCheckIn();
+    return answer;
+  }
+
   async function ask() {
     const userBefore = store.getState().user;
     const checkedIn = idleLock.isAttended();
-    const answer = await (checkedIn ? checkIn(http) : fetchPolicy(http));
+    const answer = await (checkedIn ? reportUse() : fetchPolicy(http));
     const { user, tenant, idleMs, serverTime, zoneOffsetMs, openPeriods, extraTimeUntil, ...policy } = answer;
     const hours = readHours(answer, device.clock);
     const appCheck = await checkApps(policy);
@@ -85,7 +91,7 @@ export function createChecks({ device, store, http, idleLock, reachability }, ou
     if (result.error) return bear(result.error);
     await adopt(result);
     // The server has just confirmed that the absence was short, so the idle time starts afresh.
-    if (!result.checkedIn && store.getState().token && idleLock.isAttended()) await checkIn(http).catch(() => {});
+    if (!result.checkedIn && store.getState().token && idleLock.isAttended()) await reportUse().catch(() => {});
   }
 
   /** Closes the app if the hours or the idle limit in memory say so. */

@@ -9,8 +9,12 @@ export function createIdleLock({ appState, clock }, onLock) {
   let locked = false;
   let confirmed = false;
   let awayMs = null;
+  // Time in front since the last check-in, by the steady clock. Offline it grows, and the server takes it for absence.
+  let use = { pastMs: 0, since: null };
 
   const inFront = () => appState.current() !== 'background';
+  const unreportedMs = () => use.pastMs + (use.since === null ? 0 : performance.now() - use.since);
+  const countUseFrom = (pastMs) => void (use = { pastMs, since: awayMs ? null : performance.now() });
 
   function lockIfOver(idleMs, limitMinutes) {
     if (!locked && idleMs > limitMinutes * MINUTE) {
@@ -28,20 +32,24 @@ export function createIdleLock({ appState, clock }, onLock) {
     /** Whether the owner is known to be at the app, so that it may check in. */
     isAttended: () => confirmed && !locked && !awayMs,
 
+    noteCheckIn: () => countUseFrom(0),
+
     leave() {
       confirmed = false;
       awayMs ??= startStopwatch(clock);
+      countUseFrom(unreportedMs());
     },
 
     comeBack(limitMinutes) {
       check(limitMinutes);
       awayMs = null;
+      countUseFrom(unreportedMs());
     },
 
     /** Takes the server's count of the time since the last check-in. */
     hear(idleMs, limitMinutes) {
       if (confirmed) return;
-      lockIfOver(idleMs, limitMinutes);
+      lockIfOver(idleMs - unreportedMs(), limitMinutes);
       if (inFront()) confirmed = true;
       else awayMs ??= startStopwatch(clock, idleMs);
     },

@@ -15,11 +15,10 @@ function describe(actor, idleMs) {
   };
 }
 
-/** The policy as it applies to this person now. `idleMs` is the time since their app last checked in. */
+/** The policy as it applies to this person now. `idleMs` is the time since their app last checked in, or signed in. */
 export async function standingOf({ db, clock }, actor) {
   const checkedInAt = await selectCheckIn(db, actor.session.id);
-  const now = clock.now();
-  return describe(actor, Math.max(0, now - (checkedInAt ?? now)));
+  return describe(actor, Math.max(0, clock.now() - (checkedInAt ?? actor.session.startedAt)));
 }
 
 /** Notes that the app is open in front of its owner. No other request counts, so a call cannot put off the lock. */

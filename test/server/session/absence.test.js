@@ -53,6 +53,31 @@ describe('the idle lock', () => {
     assert.equal((await launch()).standing(), 'held locked');
   });
 
+  it('counts from sign-in when the app was closed before it first checked in', async (test) => {
+    const { launch } = await createHandset(test, inro, await (await inro.addCompany()).addPerson());
+    inro.clock.advance(16 * MINUTE);
+    assert.equal((await launch()).standing(), 'held locked');
+  });
+
+  it('does not take time spent working offline for an absence', async (test) => {
+    const { app, network, phone, device } = await openApp(test);
+    test.mock.method(performance, 'now', device.clock.now);
+    await app.recheck();
+    async function workOfflineThenLeave(awayMs) {
+      network.down = true;
+      inro.clock.advance(20 * MINUTE);
+      await app.leave();
+      inro.clock.advance(awayMs);
+      // Neither of the phone's clocks sees the absence.
+      phone.driftMs -= awayMs;
+      network.down = false;
+      await app.comeBack();
+      return app.standing();
+    }
+    assert.equal(await workOfflineThenLeave(MINUTE), 'active');
+    assert.equal(await workOfflineThenLeave(16 * MINUTE), 'held locked');
+  });
+
   it("is not fooled by setting the phone's clock back", async (test) => {
     const { app, phone } = await openApp(test);
     await app.leave();

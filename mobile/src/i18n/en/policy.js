@@ -150,6 +150,8 @@ export const policy = {
     tokenHint: 'In the phone’s secure keystore, until you sign out.',
     localPrefs: 'Two preferences',
     localPrefsHint: 'Your gesture menu mode and directory filter.',
+    siteData: 'Site data, once you browse',
+    siteDataHint: 'Cookies from Inro’s browser. Erased when you sign out, and when Inro locks or starts.',
     inMemory: 'In memory only',
     loaded_one: '1 list or item is loaded',
     loaded_other: '{{count}} lists and items are loaded',

@@ -150,6 +150,8 @@ export const policy = {
     tokenHint: 'サインアウトまで、端末の安全なキーストアに保管します。',
     localPrefs: '2つの設定',
     localPrefsHint: 'ジェスチャーメニューのモードと電話帳のフィルター。',
+    siteData: '閲覧したサイトのデータ',
+    siteDataHint: 'InroのブラウザのCookieなど。サインアウト、ロック、起動のたびに消去されます。',
     inMemory: 'メモリ上だけのもの',
     loaded_one: '一覧・項目を1件読み込み済み',
     loaded_other: '一覧・項目を{{count}}件読み込み済み',

@@ -35,6 +35,7 @@ function useLoadedCount() {
 export function OnThisPhone({ policy }) {
   const { t } = useTranslation();
   const format = useFormat();
+  const { platform } = useDevice();
   const entries = useDiskContents();
   const loaded = useLoadedCount();
   const describe = (name) =>
@@ -48,6 +49,14 @@ export function OnThisPhone({ policy }) {
         {entries.map(({ name, bytes }) => (
           <Row key={name} {...describe(name)} value={format.bytes(bytes)} />
         ))}
+        {platform === 'android' && policy.features.browser && (
+          <Row
+            icon="web"
+            tint="blue"
+            title={t('policy.privacy.siteData')}
+            subtitle={t('policy.privacy.siteDataHint')}
+          />
+        )}
       </Card>
       <SectionTitle>{t('policy.privacy.inMemory')}</SectionTitle>
       <Card>

@@ -1,16 +1,16 @@
 import assert from 'node:assert/strict';
 import { after, before, describe, it } from 'node:test';
-import sharp from 'sharp';
-import { addMailCompany, startTestMailServer } from '../helpers/mail.js';
+import { webPage } from '../helpers/browserScreen.js';
+import { eventually } from '../helpers/eventually.js';
 import { button, field, longPress, needsChromium, phoneState, see, shown, startPhones } from '../helpers/phones.js';
 import { signInByHand } from '../helpers/signIn.js';
-import { openSocket } from '../helpers/socket.js';
-import { startConvertingInro, upload } from '../helpers/viewer.js';
+import { startConvertingInro } from '../helpers/viewer.js';
+import { addConnectedAdmin, furnish, startSystems } from '../helpers/wholeCompany.js';
 
 // Every piece of work data in this story holds this word.
 const SECRET = /Orchid/;
 
-/** The names in every storage that a page has. */
+/** The names in every storage that the app has. A web page's cookies are the web view's, which a wipe erases. */
 async function storedOn(page) {
   const inPage = await page.evaluate(async () => [
     ...Object.keys(sessionStorage),
@@ -19,70 +19,65 @@ async function storedOn(page) {
     ...(await caches.keys()),
     ...(await Array.fromAsync((await navigator.storage.getDirectory()).keys())),
   ]);
-  return [...inPage, ...(await page.context().cookies()).map(({ name }) => name)].sort();
+  return [...inPage, ...(await page.context().cookies(page.url())).map(({ name }) => name)].sort();
 }
 
 describe('what is left on the phone', needsChromium(), () => {
-  let inro, phones, mailServer, person, page;
-  const visited = [];
+  let inro, phones, systems, person, ids, page;
   before(async () => {
-    [inro, mailServer] = await Promise.all([startConvertingInro(), startTestMailServer()]);
+    [inro, systems] = await Promise.all([startConvertingInro(), startSystems()]);
     phones = await startPhones(inro);
-    person = await (await addMailCompany(inro, mailServer, { copyPasteAllowed: true })).addMailUser('Emi Kondo');
-    await person.receive({ subject: 'Orchid budget', text: 'Orchid costs nine million' });
-
-    const picture = await sharp({ create: { width: 40, height: 40, channels: 3, background: 'purple' } })
-      .png()
-      .toBuffer();
-    const { body: file } = await upload(person, 'Orchid.png', picture);
-    const { body: room } = await person.post('/rooms', { title: 'Orchid team', memberIds: [] });
-    const socket = await openSocket(inro, person);
-    socket.send({ type: 'send', roomId: room.id, body: file.name, kind: 'file', fileRef: file.id });
-    socket.send({ type: 'send', roomId: room.id, body: 'Orchid ships in May' });
-    await Promise.all([socket.next('message'), socket.next('message')]);
+    person = await addConnectedAdmin(inro, systems, { copyPasteAllowed: true });
+    ids = await furnish(inro, person, SECRET.source);
+    systems.site.pages['/'] = '<title>Orchid wiki</title>Orchid handbook';
     page = await phones.open(person);
   });
   after(async () => {
     await phones?.stop();
     await inro?.stop();
-    await mailServer?.stop();
+    await systems?.stop();
   });
 
-  const tap = (text) => shown(page, text, { exact: true }).last().click();
+  const tap = (name) => page.getByRole('button', { name }).first().click();
   const openTab = (name) => page.getByRole('tab', { name }).click();
+  const goBack = () => button(page, 'Back').click();
 
-  async function noteAndGoBack() {
-    visited.push(page.url());
-    await button(page, 'Back').click();
+  async function read(steps, detail) {
+    await openTab('Home');
+    for (const step of steps) await tap(step);
+    await detail.waitFor();
+    await goBack();
   }
 
-  it('holds only the token and LocalPrefs after mail, chat and a file were used', async () => {
+  it('holds only the token and LocalPrefs after every place was used', async () => {
     const cacheable = [];
     page.on('response', (response) => {
       const mayBeCached = response.url().includes('/api/') && response.headers()['cache-control'] !== 'no-store';
       if (mayBeCached) cacheable.push(response.url());
     });
+    const heading = (name) => page.getByRole('heading', { name });
 
-    await openTab('Mail');
-    await tap('Orchid budget');
-    await see(page, 'Orchid costs nine million');
-    await noteAndGoBack();
+    await read(['Mail', 'Orchid budget'], heading('Orchid budget'));
+    await read(['Calendar', 'Orchid review'], heading('Orchid review'));
+    await read(['Contacts', 'Orchid buyer'], heading('Orchid buyer'));
+    await read(['Directory', 'Orchid unit', 'Orchid lead'], heading('Orchid lead'));
+    await read(['Files', 'Orchid.png'], page.getByRole('img', { name: /Page 1/ }));
+    await openTab('Browser');
+    await tap('Orchid wiki');
+    await webPage(page).getByText('Orchid handbook').waitFor();
+    await goBack();
 
     await openTab('Chat');
     await tap('Orchid team');
     await field(page, 'Message').fill('Orchid draft');
     await longPress(shown(page, /^Orchid ships in May/));
     await button(page, 'Copy').click();
-    await page.getByRole('button', { name: 'Open Orchid.png' }).click();
-    await page.getByRole('img', { name: /Page 1/ }).waitFor();
-    await noteAndGoBack();
-    await see(page, 'Orchid team');
-    await noteAndGoBack();
+    await goBack();
 
     await openTab('Home');
     await tap('Settings');
     await tap('Gesture menu');
-    await tap('Simple');
+    await page.getByRole('radio', { name: 'Simple' }).click();
     await tap('Privacy');
     await see(page, 'Sign-in key');
     await see(page, 'Two preferences');
@@ -96,16 +91,17 @@ describe('what is left on the phone', needsChromium(), () => {
 
   it('acceptance check 12: sign-out cleanup', async () => {
     assert.match((await phoneState(page)).clipboard, SECRET);
-    await button(page, 'Back').click();
+    await goBack();
     await button(page, 'Sign out').click();
     await button(page.getByRole('dialog'), 'Sign out').click();
     await field(page, 'Company code').waitFor();
     assert.doesNotMatch(await page.content(), SECRET);
+    await eventually(() => assert.equal(page.frames().length, 1));
     assert.equal((await phoneState(page)).clipboard, '');
     assert.deepEqual(await storedOn(page), ['localPrefs']);
 
-    for (const url of visited) {
-      await page.goto(url);
+    for (const path of ['/mail', `/file/${ids.file}`, `/chat/${ids.room}`]) {
+      await page.goto(path);
       await field(page, 'Company code').waitFor();
       assert.doesNotMatch(await page.content(), SECRET);
     }

@@ -37,6 +37,10 @@ test('pages count from 1, and come larger for zooming', async () => {
   assert.equal(outcome(await emi.get(`/render/${job.id}/entries`)), '404 not_found');
 });
 
+test('a full page of text is small on the wire', async () => {
+  assert.ok((await emi.get(`/render/${job.id}/pages/1`)).body.length < 120_000);
+});
+
 test('a second opening reuses the job, and any process serves it', async () => {
   assert.equal((await render(emi, job.fileId)).id, job.id);
   const other = await inro.addServer();

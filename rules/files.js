@@ -1,14 +1,10 @@
-import { z } from 'zod';
-import { text } from './fields.js';
-import { limits, MINUTE } from './limits.js';
-
 const EXTENSIONS = {
   document: 'doc docx docm dot dotx dotm odt ott odg rtf htm html',
   sheet: 'xls xlsx xlsm xlsb xlt xltx xltm ods ots csv tsv',
   slides: 'ppt pptx pptm pps ppsx ppsm pot potx odp otp',
   pdf: 'pdf',
   text: 'txt text log md json xml yaml yml ini ics vcf eml',
-  image: 'jpg jpeg png gif webp avif svg',
+  image: 'jpg jpeg png gif webp avif heic heif svg',
   // Apart from images, because a fax has pages that redrawing it as one picture would lose.
   scan: 'tif tiff',
   archive: 'zip 7z',
@@ -30,11 +26,3 @@ export const fileSorts = ['name', 'newest', 'largest'];
 
 /** The widths in pixels at which the Viewer draws a page. */
 export const pageWidths = [1080, 2160, 4096];
-
-export const passwordTries = { count: 3, coolDownMs: 15 * MINUTE };
-
-export const filePasswordSchema = z.object({
-  password: text(limits.passwordMaxCharacters)
-    .min(1)
-    .regex(/^[^\r\n]*$/, 'Must be one line'),
-});

@@ -4,9 +4,10 @@ import { products, range, sentence, topic } from './words.js';
 // Its ES module build is not marked as one.
 const PptxGenJS = createRequire(import.meta.url)('pptxgenjs');
 
-export function slideDeck({ title, slides }) {
+export function slideDeck({ title, slides, hideCover = false }) {
   const deck = new PptxGenJS();
   const cover = deck.addSlide();
+  cover.hidden = hideCover;
   cover.background = { color: '0B3A78' };
   cover.addText(title, { x: 0.7, y: 1.7, w: 8.6, h: 1.2, fontSize: 40, bold: true, color: 'FFFFFF' });
   cover.addText('Aozora Trading · 青空商事', { x: 0.7, y: 2.9, w: 8.6, h: 0.6, fontSize: 20, color: '80BCFF' });

@@ -28,6 +28,7 @@ const isEncrypted = async (services, file) =>
 export async function acceptUpload(services, actor, { upload, name }) {
   if (!upload) throw new Problem('invalid_request', { message: NO_FILE });
   const file = { name: name ?? upload.originalname, mime: upload.mimetype, bytes: upload.buffer };
+  if (fileKindOf(file) === 'scan') file.bytes = await askOnce(services, 'cleanScan', file);
   const item = await storeFile(services, actor, { ...file, encrypted: await isEncrypted(services, file) });
   await recordAudit(services.db, actor, 'file.uploaded', { fileId: item.id });
   return item;

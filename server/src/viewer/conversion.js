@@ -19,14 +19,13 @@ async function open(sandbox, { file, bytes, password, drawing, showFirstPage }) 
     return { content: bytes, entries: await sandbox.ask('listEntries', { password }) };
   }
 
-  await sandbox.ask('prepareWatermark', drawing);
   if (family !== 'office') {
     const pageCount = await sandbox.ask('openPages', { password });
     await showFirstPage(await sandbox.ask('drawPage', drawing));
     return { content: bytes, pageCount };
   }
 
-  await sandbox.ask('openInOffice', { password });
+  await sandbox.ask('openInOffice', { password, ...drawing });
   await showFirstPage(await sandbox.ask('drawPage', drawing));
   const { pdf, pageCount } = await sandbox.ask('convertAll');
   return { content: pdf, pageCount };

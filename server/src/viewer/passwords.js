@@ -1,4 +1,4 @@
-import { passwordTries } from '@inro/rules/files.js';
+import { passwordTries } from '@inro/rules/filePasswords.js';
 import { recordAudit } from '../audit/index.js';
 import { Problem } from '../platform/problem.js';
 import { changeJob, failure, findJob, queueAgain, sealed } from './jobs.js';

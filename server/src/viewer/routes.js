@@ -1,5 +1,6 @@
 import { cursor, text } from '@inro/rules/fields.js';
-import { filePasswordSchema, pageWidths } from '@inro/rules/files.js';
+import { filePasswordSchema } from '@inro/rules/filePasswords.js';
+import { pageWidths } from '@inro/rules/files.js';
 import { z } from 'zod';
 import { listEntries } from './entries.js';
 import { followJob, startRender, toRenderJob } from './jobs.js';

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { randomBytes } from 'node:crypto';
+import { readFile } from 'node:fs/promises';
 import { after, before, test } from 'node:test';
 import { DAY, limits } from '@inro/rules/limits.js';
 import sharp from 'sharp';
@@ -50,6 +51,20 @@ test('a photo is turned upright and loses its metadata', async () => {
   for (const image of [await bytesOf(file.id), (await emi.get(`/files/${file.id}/picture`)).body]) {
     const { width, exif } = await sharp(image).metadata();
     assert.deepEqual([width, exif], [40, undefined]);
+  }
+});
+
+test('a HEIC photo becomes a JPEG, a fax keeps its pages, and neither keeps its metadata', async () => {
+  for (const [name, expected] of [
+    ['photo.heic', { name: 'photo.jpg', format: 'jpeg', width: 96, pages: undefined }],
+    ['fax.tif', { name: 'fax.tif', format: 'tiff', width: 96, pages: 2 }],
+  ]) {
+    const original = await readFile(new URL(`../../fixtures/images/${name}`, import.meta.url));
+    const { body: file } = await upload(emi, name, original);
+    const kept = await bytesOf(file.id);
+    const { format, width, pages } = await sharp(kept).metadata();
+    assert.deepEqual({ name: file.name, format, width, pages }, expected);
+    assert.deepEqual([original.includes('Emi at home'), kept.includes('Emi at home')], [true, false]);
   }
 });
 

@@ -28,8 +28,8 @@ describe('Office files', { ...needs(libreOffice), concurrency: 2 }, () => {
   });
   after(() => inro.stop());
 
-  test('each slide is a page', async () => {
-    const job = await uploadAndRender(emi, 'Launch.PPTX', slideDeck({ title: 'Launch', slides: 3 }));
+  test('each slide is a page, a hidden first one too', async () => {
+    const job = await uploadAndRender(emi, 'Launch.PPTX', slideDeck({ title: 'Launch', slides: 3, hideCover: true }));
     const { width, height, dark } = await lookAtPage(emi, job, 3);
     assert.equal(job.pageCount, 3);
     assert.ok(width > height && dark > 10_000);
@@ -69,9 +69,9 @@ describe('Office files', { ...needs(libreOffice), concurrency: 2 }, () => {
   });
 });
 
-test('a table’s encoding and separator are found, also under a title row', () => {
-  const read = (text, encoding) => {
-    const { bytes, options } = importOf({ format: 'table', bytes: iconv.encode(text, encoding) });
+test('a table’s encoding and separator are found, also under a title row', async () => {
+  const read = async (text, encoding) => {
+    const { bytes, options } = await importOf({ format: 'table', bytes: iconv.encode(text, encoding) });
     return [String(bytes), String.fromCharCode(parseInt(options.FilterOptions))];
   };
   for (const [text, encoding, separator] of [
@@ -80,6 +80,6 @@ test('a table’s encoding and separator are found, also under a title row', () 
     ['品名\t備考\nみそ\t"a,b,c,d"', 'utf16', '\t'],
     ['', 'utf8', '\t'],
   ]) {
-    assert.deepEqual(read(text, encoding), [text, separator]);
+    assert.deepEqual(await read(text, encoding), [text, separator]);
   }
 });

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
-import { passwordTries } from '@inro/rules/files.js';
+import { passwordTries } from '@inro/rules/filePasswords.js';
 import { pdfDocument } from '../../../dev/documents/pdf.js';
 import { range } from '../../../dev/documents/words.js';
 import { destroyCopy } from '../../../server/src/files/index.js';

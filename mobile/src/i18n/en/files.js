@@ -17,7 +17,7 @@ export const files = {
   fromPhoneHint: 'Up to {{limit}}',
   uploading: 'Uploading',
   uploadTooLarge: 'That file is over {{limit}}. Choose a smaller one.',
-  notAnImage: 'Choose a JPEG, PNG, GIF or WebP image.',
+  notAnImage: 'Choose a JPEG, HEIC, PNG, GIF or WebP image.',
   kinds: {
     document: 'Document',
     sheet: 'Spreadsheet',

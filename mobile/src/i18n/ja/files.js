@@ -17,7 +17,7 @@ export const files = {
   fromPhoneHint: '{{limit}}まで',
   uploading: 'アップロード中',
   uploadTooLarge: '{{limit}}を超えています。小さいファイルを選んでください。',
-  notAnImage: 'JPEG、PNG、GIF、WebPの画像を選んでください。',
+  notAnImage: 'JPEG、HEIC、PNG、GIF、WebPの画像を選んでください。',
   kinds: {
     document: '文書',
     sheet: 'スプレッドシート',

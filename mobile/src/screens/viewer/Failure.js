@@ -1,4 +1,4 @@
-import { passwordTries } from '@inro/rules/files.js';
+import { passwordTries } from '@inro/rules/filePasswords.js';
 import { limits, MINUTE } from '@inro/rules/limits.js';
 import { useTranslation } from 'react-i18next';
 import { describeError } from '../../api/errors.js';

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { filePasswordSchema, passwordTries } from '@inro/rules/files.js';
+import { filePasswordSchema, passwordTries } from '@inro/rules/filePasswords.js';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';

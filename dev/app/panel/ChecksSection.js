@@ -22,7 +22,7 @@ const CHECKS = {
   'Usage hours': {
     Do: 'under Policy, set Usage hours to “Weekdays 09:00–18:00”. Under Time, press “Monday 18:00”.',
     See: 'Blocked says “outside usage hours”.',
-    Undo: 'press “Real time” and set Usage hours to “No limit”. Then tap Retry.',
+    Undo: 'press “Real time” and set Usage hours to “No limit”. The app opens again by itself.',
   },
   'Office file view': {
     Do: 'from Home, open Files, Sales drive and “Spring range proposal.docx”.',
@@ -33,7 +33,7 @@ const CHECKS = {
     See: 'first its entries, then “Failed to open”.',
   },
   'Caller ID': {
-    Do: 'under Ring the phone, press Ken Mori, whose number is +81312345678.',
+    Do: 'under Ring the phone, press Ken Mori. He is in the directory, and not in the phone’s own book.',
     See: 'a card with his name and company. The phone’s call log shows only the number.',
     Undo: 'tap the card.',
   },

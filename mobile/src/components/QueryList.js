@@ -1,23 +1,17 @@
 import { FlashList } from '@shopify/flash-list';
-import { useImperativeHandle, useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 import { describeError } from '../api/errors.js';
 import { makeStyles } from '../theme/index.js';
 import { Banner } from './Banner.js';
+import { ListCell } from './ListCell.js';
 import { QueryView } from './QueryView.js';
 import { useBottomClearance } from './Screen.js';
 import { StateMessage } from './StateMessage.js';
 
 const byId = (item) => item.id;
-
-/** FlashList throws when a row's measurement arrives after the list has shrunk, so only a current row reports. */
-function Cell({ index: _index, onLayout, ...props }) {
-  const report = useRef(null);
-  useImperativeHandle(report, () => onLayout);
-  return <View {...props} onLayout={(event) => report.current?.(event)} />;
-}
 
 /**
  * A paged list of Rows, drawn as one card, with every state that a list has. `empty` is `{icon, title, hint}`,
@@ -62,7 +56,7 @@ export function QueryList({ query, items = query.items, renderRow, empty, filter
             data={items}
             keyExtractor={byId}
             renderItem={renderItem}
-            CellRendererComponent={Cell}
+            CellRendererComponent={ListCell}
             onEndReached={loadMore}
             onRefresh={refresh}
             refreshing={pulled && !query.isPaused}

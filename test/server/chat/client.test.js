@@ -13,7 +13,9 @@ const [userId, roomId] = ['emi', 'sales'];
 async function startClient(t) {
   t.mock.timers.enable({ apis: ['setTimeout', 'Date'] });
   const server = createMemoryChat({ userId, roomId });
-  const http = { get: async () => ({ rooms: [], id: roomId }) };
+  const room = { id: roomId, unread: 2, muted: false };
+  const answer = async (path) => ({ ...room, rooms: [], items: path === '/rooms' ? [room] : [], nextCursor: null });
+  const http = { get: t.mock.fn(answer) };
   const { openSocket } = server;
   const client = createChatClient({ userId, http, openSocket, timers: globalThis, now: Date.now, random: Math.random });
   async function pass(ms = 0) {
@@ -23,14 +25,14 @@ async function startClient(t) {
   }
   client.start();
   await pass();
-  return { server, client, pass, state: client.store.getState };
+  return { server, client, http, pass, state: client.store.getState };
 }
 
 describe('the app’s chat client', () => {
   it('waits longer after each failure, up to a ceiling, with jitter', () => {
     const delays = (chance) => [0, 1, 2, 9].map((failures) => retryDelay(failures, () => chance));
-    assert.deepEqual(delays(0), [250, 500, 1000, 7500]);
-    assert.deepEqual(delays(1), [500, 1000, 2000, 15_000]);
+    assert.deepEqual(delays(0), [250, 500, 1000, 2500]);
+    assert.deepEqual(delays(1), [500, 1000, 2000, 5000]);
   });
 
   it('keeps trying through an outage without hammering the server', async (t) => {
@@ -38,10 +40,42 @@ describe('the app’s chat client', () => {
     server.mode = 'refusing';
     server.sockets[0].onclose();
     for (let elapsed = 0; elapsed < 60_000; elapsed += 250) await pass(250);
-    assert.ok(server.sockets.length >= 8 && server.sockets.length <= 13);
+    assert.ok(server.sockets.length >= 14 && server.sockets.length <= 28);
     server.mode = 'normal';
-    await pass(15_000);
+    await pass(5000);
     assert.equal(state().connected, true);
+  });
+
+  it('backs off from a server that takes the socket but fails each catch-up, however busy the room', async (t) => {
+    const { server, http, pass } = await startClient(t);
+    http.get.mock.mockImplementation(() => Promise.reject(new Error('Unavailable')));
+    server.sockets[0].onclose();
+    for (let elapsed = 0; elapsed < 60_000; elapsed += 250) {
+      t.mock.timers.tick(250);
+      server.emit({ type: 'unread', roomId, count: 1 });
+      await pass();
+    }
+    assert.ok(server.sockets.length <= 28);
+  });
+
+  it('catches up on a short list and its open room in two requests', async (t) => {
+    const { server, client, http, pass, state } = await startClient(t);
+    client.keepOpen(roomId);
+    await client.enterRoom(roomId);
+    http.get.mock.resetCalls();
+    server.sockets[0].onclose();
+    await pass(500);
+    const paths = http.get.mock.calls.map((call) => call.arguments[0]);
+    assert.deepEqual(paths, ['/rooms', `/rooms/${roomId}/changes`]);
+    assert.deepEqual(state().unread, { [roomId]: { count: 2, muted: false } });
+  });
+
+  it('replaces its socket when the network goes, and keeps the new one when it is back', async (t) => {
+    const { server, client, pass, state } = await startClient(t);
+    client.setOnline(false);
+    await pass(500);
+    client.setOnline(true);
+    assert.deepEqual([server.sockets.length, state().connected], [2, true]);
   });
 
   it('notices a connection that has gone silent, and keeps one that answers', async (t) => {
@@ -76,7 +110,7 @@ describe('the app’s chat client', () => {
     assert.equal(state().outbox[0].failure, 'unreachable');
     server.mode = 'normal';
     client.retry(state().outbox[0]);
-    await pass(15_000);
+    await pass(5000);
     assert.deepEqual([server.messages[0].body, state().outbox], ['On my way', []]);
   });
 

@@ -1,7 +1,7 @@
 import { SECOND } from '@inro/rules/limits.js';
 
 const FIRST_RETRY_MS = 500;
-const SLOWEST_RETRY_MS = 15 * SECOND;
+const SLOWEST_RETRY_MS = 5 * SECOND;
 export const QUIET_MS = 25 * SECOND;
 export const ANSWER_MS = 10 * SECOND;
 
@@ -35,7 +35,6 @@ export function createConnection({ openSocket, timers, random, onEvent, onDown }
   function receive({ data }) {
     const event = JSON.parse(data);
     if (event.type === 'ready') isReady = true;
-    else if (event.type !== 'error') failures = 0;
     after(QUIET_MS, probe);
     onEvent(event);
   }
@@ -62,5 +61,10 @@ export function createConnection({ openSocket, timers, random, onEvent, onDown }
     onDown(wasReady);
   }
 
-  return { start, stop, reconnect, send };
+  /** Opening is not enough to forget the failures, or a server that fails each catch-up would get no rest. */
+  function confirm() {
+    if (isReady) failures = 0;
+  }
+
+  return { start, stop, reconnect, confirm, send };
 }

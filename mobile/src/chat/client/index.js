@@ -26,15 +26,23 @@ export function createChatClient({ userId, http, openSocket, timers, now, random
   let isEnabled = true;
   let isClosed = false;
 
-  // Whatever could not be fetched, the next connection fetches.
+  // Whatever could not be fetched, the next connection fetches. That may be here already.
+  function reconnectIfFails(fetching) {
+    const { epoch } = store.getState();
+    fetching.catch(() => epoch === store.getState().epoch && connection.reconnect());
+  }
+
   function followUp(event) {
-    rooms.followUp(event).catch(connection.reconnect);
+    reconnectIfFails(rooms.followUp(event));
   }
 
   async function sync() {
-    const catchUpOn = async (roomId) => (await rooms.loadRoom(roomId)) && catchUp(roomId);
-    await Promise.all([rooms.reload(), ...[...new Set(store.getState().openRoomIds)].map(catchUpOn)]);
-    emit({ type: 'synced' });
+    const { items, isComplete } = await rooms.reload();
+    const isMemberOf = (roomId) => items.some(({ id }) => id === roomId) || rooms.loadRoom(roomId);
+    const catchUpOn = async (roomId) => (await isMemberOf(roomId)) && catchUp(roomId);
+    await Promise.all([...new Set(store.getState().openRoomIds)].map(catchUpOn));
+    connection.confirm();
+    emit({ type: 'synced', holdsAllRooms: isComplete });
   }
 
   const reactions = {
@@ -45,7 +53,8 @@ export function createChatClient({ userId, http, openSocket, timers, now, random
         timelines: pickKeys(held, (roomId) => openRoomIds.includes(roomId)),
       }));
       outbox.repeatAll();
-      if (isEnabled) sync().catch(connection.reconnect);
+      if (isEnabled) reconnectIfFails(sync());
+      else connection.confirm();
     },
     message({ message }) {
       if (message.senderId === userId) outbox.acknowledge(message.clientId);
@@ -78,6 +87,12 @@ export function createChatClient({ userId, http, openSocket, timers, now, random
     connection.start();
   }
 
+  /** A lost network often kills a socket without closing it. One that has opened since then is sound, and is kept. */
+  function setOnline(online) {
+    if (!online) connection.reconnect();
+    else if (!isClosed) connection.start();
+  }
+
   /** Loads a room and its messages: around `position`, or else the first unread one. Gives the room as it was found. */
   async function enterRoom(roomId, position) {
     const room = await rooms.loadRoom(roomId);
@@ -96,6 +111,7 @@ export function createChatClient({ userId, http, openSocket, timers, now, random
   return {
     store,
     start,
+    setOnline,
     close() {
       isClosed = true;
       connection.stop();

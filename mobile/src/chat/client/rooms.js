@@ -7,6 +7,13 @@ function nullIfNotFound(error) {
   throw error;
 }
 
+const withUnread = (state, counts) => ({
+  ...state,
+  unread: Object.fromEntries(counts.map(({ roomId, ...unread }) => [roomId, unread])),
+});
+
+const countOf = ({ id, unread, muted }) => ({ roomId: id, count: unread, muted });
+
 /** Keeps the rooms and their unread counts. */
 export function createRooms({ store, http, load }) {
   const refreshing = new Set();
@@ -36,25 +43,24 @@ export function createRooms({ store, http, load }) {
   const reloadRooms = () =>
     load(
       () => fetchPages((cursor) => listRooms(http, { cursor }), Object.keys(store.getState().rooms).length),
-      (state, { items }) => {
+      (state, { items, isComplete }) => {
         const rooms = pickKeys(state.rooms, (roomId) => state.openRoomIds.includes(roomId));
-        return withRooms({ ...state, rooms }, items);
+        const listed = withRooms({ ...state, rooms }, items);
+        return isComplete ? withUnread(listed, items.map(countOf)) : listed;
       },
     );
 
-  const reloadUnread = () =>
-    load(
-      () => fetchUnreadRooms(http),
-      (state, rooms) => ({
-        ...state,
-        unread: Object.fromEntries(rooms.map(({ roomId, ...unread }) => [roomId, unread])),
-      }),
-    );
+  /** After a fault every phone does this at once, so the counts are fetched only if the list did not give them all. */
+  async function reload() {
+    const list = await reloadRooms();
+    if (!list.isComplete) await load(() => fetchUnreadRooms(http), withUnread);
+    return list;
+  }
 
   async function changeSettings(roomId, settings) {
     await changeRoomSettings(http, { roomId, ...settings });
     store.setState((state) => withChange(state, 'rooms', roomId, () => settings));
   }
 
-  return { loadRoom, loadRooms, followUp, changeSettings, reload: () => Promise.all([reloadRooms(), reloadUnread()]) };
+  return { loadRoom, loadRooms, followUp, changeSettings, reload };
 }

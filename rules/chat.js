@@ -5,7 +5,8 @@ import { limits } from './limits.js';
 export const MESSAGE_KINDS = ['text', 'inlineImage', 'file'];
 export const REACTIONS = ['like', 'love', 'done', 'looking', 'smile', 'thanks'];
 export const ROOM_FILTERS = ['all', 'unread', 'group', 'direct'];
-export const EXCERPT_CHARACTERS = 56;
+/** About one line on a phone, in Latin letters. A Japanese character is as wide as two. */
+export const EXCERPT_WIDTH = 48;
 /** In UTF-16 units. A draft may run over the message limit, so that a long paste can be cut down later. */
 export const DRAFT_LENGTH = 5 * limits.messageCharacters;
 
@@ -29,22 +30,31 @@ export function deleteRefusal(message, userId) {
 export const editRefusal = (message, userId) =>
   deleteRefusal(message, userId) ?? (message.kind === 'inlineImage' ? 'not_editable' : null);
 
+function cutToLine(body) {
+  let width = 0;
+  const characters = [...body.slice(0, 2 * EXCERPT_WIDTH)];
+  const kept = characters.filter((character) => (width += character < '\u2e80' ? 1 : 2) <= EXCERPT_WIDTH);
+  return kept.length < characters.length ? `${kept.slice(0, -1).join('')}…` : body;
+}
+
 /** A message as a quote or a room's preview shows it. */
 export const excerptOf = ({ position, senderId, senderName, kind, body, deleted, seq }) => ({
   position,
   senderId,
   senderName,
   kind,
-  body: [...body].slice(0, EXCERPT_CHARACTERS).join(''),
+  body: cutToLine(body),
   deleted,
   seq,
 });
+
+export const WORD_BREAK = '\x7f';
 
 /**
  * Folding for search drops spaces, which suits Japanese but would let "sat" match "is at". This keeps the other spaces
  * as a character that nobody types, one for one.
  */
-export const markWordBreaks = (body) => body.replace(/\s(?![\u2e80-\uffff])/g, '\x7f');
+export const markWordBreaks = (body) => body.replace(/\s(?![\u2e80-\uffff])/g, WORD_BREAK);
 
 export const roomTitleSchema = z.object({ title: line(100) });
 

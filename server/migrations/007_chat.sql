@@ -24,7 +24,7 @@ CREATE TABLE chat_members (
 ) WITH (fillfactor = 70);
 CREATE INDEX chat_members_by_user ON chat_members (user_id, room_id);
 
--- No foreign keys: append_chat_messages, the only writer of new rows, has just read the room and the member.
+-- No foreign keys: whatever appends a row has just read the room and the member.
 CREATE TABLE chat_messages (
   room_id text COLLATE "C",
   position integer,
@@ -50,16 +50,18 @@ CREATE UNIQUE INDEX chat_messages_by_client_id ON chat_messages ((room_id || sen
 CREATE INDEX chat_messages_deleted ON chat_messages (room_id, position) WHERE deleted;
 CREATE INDEX chat_messages_by_file ON chat_messages ((file ->> 'id')) WHERE file IS NOT NULL;
 
--- The search index: a row for each full run of 32 messages in a room. `grams` is null until it has been indexed.
+-- The search index: a row for each full run of 32 messages in a room. `grams` and `texts` are null until it has been
+-- indexed. `texts` repeats the run's search texts, so that one read can rule it out where the messages take 32.
 CREATE TABLE chat_search_blocks (
   room_id text COLLATE "C",
   last_position integer,
   oldest_at timestamptz NOT NULL DEFAULT '-infinity',
   newest_at timestamptz NOT NULL,
   grams integer[],
+  texts text[] COLLATE "C",
   PRIMARY KEY (room_id, last_position)
 ) WITH (toast_tuple_target = 128);
-ALTER TABLE chat_search_blocks ALTER grams SET STORAGE EXTERNAL;
+ALTER TABLE chat_search_blocks ALTER grams SET STORAGE EXTERNAL, ALTER texts SET STORAGE EXTERNAL;
 CREATE INDEX chat_search_blocks_by_gram ON chat_search_blocks USING gin (grams)
   WITH (gin_pending_list_limit = 1024) WHERE grams IS NOT NULL;
 CREATE INDEX chat_search_blocks_waiting ON chat_search_blocks (room_id) WHERE grams IS NULL;

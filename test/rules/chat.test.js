@@ -1,15 +1,22 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
-import { deleteRefusal, editRefusal, isValidBody } from '@inro/rules/chat.js';
+import { deleteRefusal, editRefusal, excerptOf, isValidBody } from '@inro/rules/chat.js';
 import fc from 'fast-check';
 import { completeMention, mentionBeingTyped, mentionsName, splitBody } from '../../mobile/src/chat/richText.js';
 import { snippetOf } from '../../mobile/src/chat/snippet.js';
-import { gramsOfTerm, gramsOfText } from '../../server/src/chat/grams.js';
+import { gramsOfTerm, gramsOfTexts } from '../../server/src/chat/grams.js';
 
 describe('message rules', () => {
   it('count characters as code points', () => {
     for (const body of ['a', '😀'.repeat(4000), 'あ'.repeat(4000)]) assert.ok(isValidBody(body));
     for (const body of ['', ' \n\u3000', '😀'.repeat(4001), 'a\0', '\ud83d', 7, null]) assert.ok(!isValidBody(body));
+  });
+
+  it('cut an excerpt to one line in any script, and show that it was cut', () => {
+    const cut = (body) => excerptOf(excerptOf({ body })).body;
+    assert.equal(cut('a'.repeat(48)), 'a'.repeat(48));
+    assert.equal(cut('a'.repeat(49)), `${'a'.repeat(47)}…`);
+    for (const wide of ['あ', '😀']) assert.equal(cut(wide.repeat(99)), `${wide.repeat(23)}…`);
   });
 
   it('let only the sender change a message, and nobody edit an inline image', () => {
@@ -63,7 +70,7 @@ describe('search', () => {
   it('indexes every part of a text', () => {
     const piece = (minLength) => fc.string({ unit: fc.constantFrom(...'abc営業部😀é'), minLength });
     const isIndexed = (before, term, after) =>
-      gramsOfTerm(term).every((gram) => gramsOfText(before + term + after).includes(gram));
+      gramsOfTerm(term).every((gram) => gramsOfTexts([before + term + after]).includes(gram));
     fc.assert(fc.property(piece(0), piece(1), piece(0), isIndexed), { seed: 1 });
   });
 });

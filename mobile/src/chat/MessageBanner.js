@@ -1,4 +1,3 @@
-import { excerptOf } from '@inro/rules/chat.js';
 import { SECOND } from '@inro/rules/limits.js';
 import { router, usePathname } from 'expo-router';
 import { useEffect, useState } from 'react';
@@ -62,7 +61,7 @@ export function MessageBanner() {
             {room.title}
           </Text>
           <Text variant="caption" tone="secondary" numberOfLines={2}>
-            {previewOf(t, room, excerptOf(message), user.id)}
+            {previewOf(t, room, message, user.id)}
           </Text>
         </View>
       </Touchable>

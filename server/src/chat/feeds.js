@@ -91,8 +91,10 @@ export const feedsOf = perProcess((services) => {
     return person;
   }
 
-  bus.subscribe(MESSAGES_CHANGED, (roomIds) => roomIds.forEach((id) => feeds.has(id) && markStale(feeds.get(id))));
+  const announceChanged = (roomIds) => roomIds.forEach((id) => feeds.has(id) && markStale(feeds.get(id)));
+
+  bus.subscribe(MESSAGES_CHANGED, announceChanged);
   bus.subscribe(ROOM_CHANGED, (room) => markStale(audience.openFeed({ ...room, revision: UNKNOWN_REVISION })));
 
-  return { announceStored, subscribe };
+  return { announceStored, announceChanged, subscribe };
 });

@@ -1,3 +1,5 @@
+import { WORD_BREAK } from '@inro/rules/chat.js';
+
 // Search looks inside words, so the index holds hashes of short runs of characters: up to four narrow ones, or two of
 // a script such as Japanese, where two already make a word.
 const GRAM_WIDTH = 4;
@@ -17,10 +19,13 @@ function visitGramsAt(text, start, visit) {
   }
 }
 
-export function gramsOfText(text) {
+export function gramsOfTexts(texts) {
   const grams = new Set();
   const add = (gram) => grams.add(gram);
-  for (let start = 0; start < text.length; start += 1) visitGramsAt(text, start, add);
+  // No term spans a word break, and leaving those grams out halves the index.
+  for (const word of new Set(texts.join(WORD_BREAK).split(WORD_BREAK))) {
+    for (let start = 0; start < word.length; start += 1) visitGramsAt(word, start, add);
+  }
   return [...grams];
 }
 

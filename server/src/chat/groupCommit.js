@@ -1,6 +1,7 @@
 import { perProcess } from '../platform/process.js';
+import { appendMessages } from './appendSql.js';
+import { audienceOf } from './audience.js';
 import { feedsOf, MESSAGES_CHANGED } from './feeds.js';
-import { appendMessages } from './messagesSql.js';
 
 // The ids of this many rooms still fit in one notification.
 const BATCH_SIZE = 256;
@@ -12,7 +13,8 @@ const BACKLOG = 8 * BATCH_SIZE;
  */
 export const groupCommitOf = perProcess((services) => {
   const { db, bus, clock } = services;
-  const { announceStored } = feedsOf(services);
+  const { announceStored, announceChanged } = feedsOf(services);
+  const knownRooms = audienceOf(services).feeds;
   const notice = { ...bus.envelope, topic: MESSAGES_CHANGED };
   const queue = [];
   let isCommitting = false;
@@ -40,14 +42,20 @@ export const groupCommitOf = perProcess((services) => {
     for (const { draft, resolve } of batch) resolve(draft.position !== undefined);
   }
 
+  function fail(batch, error) {
+    // The commit may have gone through, with only its answer lost.
+    announceChanged(batch.map(({ draft }) => draft.roomId));
+    for (const { reject } of batch) reject(error);
+  }
+
   /** Gives the function that makes the outcome known. */
   async function commit(batch) {
     const createdAt = new Date(clock.now());
     try {
-      const stored = await appendMessages(db, withoutRepeats(batch), createdAt, notice);
+      const stored = await appendMessages(db, withoutRepeats(batch), { knownRooms, sentAt: createdAt, notice });
       return () => announce(batch, stored, createdAt);
     } catch (error) {
-      return () => batch.forEach(({ reject }) => reject(error));
+      return () => fail(batch, error);
     }
   }
 

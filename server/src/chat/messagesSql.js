@@ -1,4 +1,4 @@
-import { EXCERPT_CHARACTERS } from '@inro/rules/chat.js';
+import { EXCERPT_WIDTH } from '@inro/rules/chat.js';
 import { prepared } from '../platform/database.js';
 import { PAGE_FETCH } from '../platform/paging.js';
 
@@ -8,19 +8,11 @@ export const MESSAGE = `message.room_id AS "roomId", message.position, message.c
   message.kind, message.body, message.file, message.reply_to AS "replyTo", message.reactions,
   message.created_at AS "createdAt", message.edited_at AS "editedAt", message.deleted,
   (SELECT json_build_object('position', position, 'senderId', sender_id, 'senderName', sender_name, 'kind', kind,
-      'body', left(body, ${EXCERPT_CHARACTERS}), 'deleted', deleted, 'seq', seq)
+      'body', left(body, ${EXCERPT_WIDTH + 1}), 'deleted', deleted, 'seq', seq)
     FROM chat_messages WHERE room_id = message.room_id AND position = message.reply_to) AS quote`;
 
 const IN_ROOM = `SELECT ${MESSAGE} FROM chat_messages message WHERE room_id = $1`;
-const APPEND = prepared('SELECT * FROM append_chat_messages($1, $2, $3, $4, $5)');
 const BETWEEN = prepared(`${IN_ROOM} AND position BETWEEN $2 AND $3 ORDER BY position`);
-
-/** Stores what it can of `drafts`, and gives the `{place, position, seq, revision}` of those. */
-export function appendMessages(db, drafts, sentAt, { channel, origin, topic }) {
-  const roomIds = [...new Set(drafts.map(({ roomId }) => roomId))];
-  const notice = JSON.stringify({ origin, topic, payload: roomIds });
-  return db.rows(APPEND, [roomIds, JSON.stringify(drafts), sentAt, channel, notice]);
-}
 
 export const selectBetween = (db, roomId, first, last) => db.rows(BETWEEN, [roomId, first, last]);
 

@@ -2,8 +2,8 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { markWordBreaks } from '@inro/rules/chat.js';
 import { SECOND } from '@inro/rules/limits.js';
 import { foldForSearch } from '@inro/rules/search.js';
-import { gramsOfText } from './grams.js';
-import { claimWaitingBlocks, selectBlockText, updateBlock } from './searchSql.js';
+import { gramsOfTexts } from './grams.js';
+import { claimWaitingBlocks, selectBlockTexts, updateBlock } from './searchSql.js';
 
 const BLOCKS_AT_ONCE = 4;
 const BUSY_PAUSE_MS = 50;
@@ -18,8 +18,8 @@ export const indexSomeBlocks = ({ db }) =>
   db.transaction(async (tx) => {
     const blocks = await claimWaitingBlocks(tx, BLOCKS_AT_ONCE);
     for (const block of blocks) {
-      const { text, oldestAt } = await selectBlockText(tx, block);
-      await updateBlock(tx, block, gramsOfText(text), oldestAt);
+      const { texts, oldestAt } = await selectBlockTexts(tx, block);
+      await updateBlock(tx, block, { grams: gramsOfTexts(texts), texts, oldestAt });
     }
     return blocks.length === BLOCKS_AT_ONCE;
   });

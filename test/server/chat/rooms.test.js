@@ -1,5 +1,8 @@
 import assert from 'node:assert/strict';
 import { after, before, describe, it } from 'node:test';
+import { gzipSync } from 'node:zlib';
+import { createWriter } from '../../../dev/bench/chat/sentences.js';
+import { seededRandom } from '../../../dev/random.js';
 import { addChatters, addGroup, connect, fetchAll, NO_RATE_LIMIT, numbered, sayAll } from '../../helpers/chat.js';
 import { outcome } from '../../helpers/http.js';
 import { startInro } from '../../helpers/inro.js';
@@ -80,6 +83,17 @@ describe('rooms', () => {
     await assertUnread(0);
     assert.equal((await emi.next('seen')).position, 40);
     assert.equal(await readers(), 1);
+  });
+
+  it('fit a page of long previews in either script into 3 kB', async () => {
+    const { emi, taro, nao } = await addChatters(inro);
+    const { english, japanese } = createWriter(seededRandom(5));
+    for (let index = 0; index < 30; index += 1) {
+      const [sender, write] = index % 2 ? [taro, english] : [nao, japanese];
+      await sender.say(await addGroup(emi, [sender], write(8).trim()), write(200));
+    }
+    const { length } = gzipSync(JSON.stringify((await emi.get('/rooms?brief=true')).body));
+    assert.ok(length < 3000, `${length} bytes`);
   });
 
   it('are listed pinned first, then by their last message, with settings of one’s own', async () => {

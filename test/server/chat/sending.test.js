@@ -57,6 +57,20 @@ describe('sending', () => {
     assert.deepEqual(bodiesOf(heard.map(({ message }) => message)), ['了解', 'The same key, from someone else']);
   });
 
+  it('delivers a message whose commit went through while its answer was lost', async (t) => {
+    const room = await addGroup(emi, [taro]);
+    await taro.next('room', ({ roomId }) => roomId === room.id);
+    const { pool } = inro.services.db;
+    const query = pool.query.bind(pool);
+    t.mock.method(pool, 'query', async (statement) => {
+      const result = await query(statement);
+      if (String(statement.values).includes('In doubt')) throw new Error('Connection terminated unexpectedly');
+      return result;
+    });
+    await assert.rejects(emi.say(room, 'In doubt'));
+    await taro.next('message', ({ message }) => message.body === 'In doubt');
+  });
+
   it('shows everyone one order across processes, and keeps each sender’s own', async () => {
     const room = await addGroup(emi, [taro]);
     const people = [await connect(inro, emi), await connect(second, taro)];
@@ -97,7 +111,7 @@ describe('sending', () => {
     assert.deepEqual(bodiesOf(await fetchAll(taro, `${path}/changes?since=${last.seq}`)), numbered(75));
   });
 
-  it('refuses bad frames one by one, while their neighbours are stored', async () => {
+  it('refuses bad frames one by one, alone or among neighbours that are stored', async () => {
     const [room, other] = [await addGroup(emi, [taro]), await addGroup(nao, [])];
     const foreign = await nao.say(other, 'Private');
     const attempts = [
@@ -115,12 +129,14 @@ describe('sending', () => {
       [{ type: 'constructor' }, 'invalid_request'],
       [{ body: 'Last' }, undefined],
     ];
-    const answers = attempts.map(([fields]) => emi.ask({ type: 'send', roomId: room.id, body: 'x', ...fields }));
+    const attempt = (fields) => emi.ask({ type: 'send', roomId: room.id, body: 'x', ...fields });
+    const answers = attempts.map(([fields]) => attempt(fields));
     assert.deepEqual(
       (await Promise.all(answers)).map(({ code }) => code),
       attempts.map(([, code]) => code),
     );
     assert.deepEqual(bodiesOf(await fetchAll(taro, `/rooms/${room.id}/messages`)), ['Last', 'First']);
+    for (const [fields, code] of attempts) assert.equal((await attempt(fields)).code, code);
   });
 
   it('answers odd queries without failing', async () => {

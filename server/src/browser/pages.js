@@ -56,7 +56,7 @@ const headerEditsOf = perProcess((services) => contributions(services, 'pageHead
 export const editPageHeaders = (services, headers) =>
   headerEditsOf(services).reduce((edited, edit) => edit(edited), headers);
 
-export const PAGE_HEADERS = { 'content-type': 'text/html; charset=utf-8', 'cache-control': 'no-store' };
+const PAGE_HEADERS = { 'content-type': 'text/html; charset=utf-8', 'cache-control': 'no-store' };
 
 /** The page for a Problem. It also tells the app, which covers it with a screen of its own. */
 export function failurePage(services, req, { code, details }) {

@@ -9,6 +9,7 @@ import { pushToSession } from '../../chat/index.js';
 import { storeFile } from '../../files/index.js';
 import { Problem } from '../../platform/problem.js';
 import { perProcess } from '../../platform/process.js';
+import { readAtMost } from '../../platform/streams.js';
 import { answerFailure } from '../pages.js';
 import { decodingSteps } from './encoding.js';
 
@@ -55,15 +56,10 @@ async function keepForViewer({ services, req, visit, actor }, body, type, upstre
       .consume(actor.user.id)
       .catch(() => null);
     if (!allowed) return {};
-    const chunks = [];
-    let size = 0;
-    for await (const chunk of body) {
-      size += chunk.length;
-      if (size > limits.viewedFileBytes) return { tooLarge: true };
-      chunks.push(chunk);
-    }
+    const bytes = await readAtMost(body, limits.viewedFileBytes);
+    if (!bytes) return { tooLarge: true };
     const name = fileNameOf(req, type, upstream['content-disposition']);
-    return { file: await storeFile(services, actor, { name, bytes: Buffer.concat(chunks) }) };
+    return { file: await storeFile(services, actor, { name, bytes }) };
   } finally {
     visit.isKeepingFile = false;
   }

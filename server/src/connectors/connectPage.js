@@ -63,11 +63,6 @@ export function sendConnectPage(req, res, view) {
   const language = languageOf(req);
   const words = WORDS[language];
   const body = view ? contentOf(words, view) : markup`<p role="alert">${words.expired}</p>`;
-  // The usual policy's form-action would also stop the redirect back to the app.
-  res.set(
-    'Content-Security-Policy',
-    "default-src 'none'; style-src 'unsafe-inline'; base-uri 'none'; frame-ancestors 'none'",
-  );
   if (!view) res.status(404);
   else if (view.fault) res.status(422);
   res.send(renderPage({ language, title: words.title, body }));

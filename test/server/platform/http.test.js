@@ -25,6 +25,22 @@ describe('HTTP plumbing', () => {
     }
   });
 
+  it('keeps its pages from running scripts, being framed and passing on their address', async () => {
+    for (const path of ['/connect/spent', '/chat/any', '/auth/sso/ANY/callback']) {
+      const { headers } = await inro.nobody.get(path);
+      assert.match(headers.get('content-type'), /html/);
+      assert.match(headers.get('content-security-policy'), /^default-src 'none';.*frame-ancestors 'none'/);
+      assert.equal(headers.get('referrer-policy'), 'no-referrer');
+    }
+  });
+
+  it('spends few bytes on the headers of an answer to the app', async () => {
+    const { headers } = await admin.get('/policy');
+    assert.equal(headers.get('x-content-type-options'), 'nosniff');
+    assert.ok(headers.has('strict-transport-security'));
+    assert.ok(String([...headers]).length < 350);
+  });
+
   it('refuses a body that is not the JSON it expects', async () => {
     for (const body of [
       asJson('{"email":'),

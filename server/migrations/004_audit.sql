@@ -5,8 +5,11 @@ CREATE TABLE audit_events (
   user_id text REFERENCES users,
   user_email text,
   user_name text,
-  action text NOT NULL,
+  action text COLLATE "C" NOT NULL,
   details jsonb NOT NULL,
   occurred_at timestamptz NOT NULL DEFAULT now()
 );
-CREATE INDEX audit_events_by_tenant ON audit_events (tenant_id, id);
+CREATE INDEX audit_events_by_time ON audit_events (tenant_id, occurred_at, id);
+CREATE INDEX audit_events_by_action ON audit_events (tenant_id, action);
+CREATE INDEX audit_events_by_user ON audit_events (user_id);
+CREATE INDEX audit_events_by_subject ON audit_events ((details ->> 'userId'));

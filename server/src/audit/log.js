@@ -1,12 +1,16 @@
 import { pipeline } from 'node:stream/promises';
 import { cursor, id, instant, line } from '@inro/rules/fields.js';
-import { stringify } from 'csv-stringify';
+import { stringify } from 'csv-stringify/sync';
 import { z } from 'zod';
 import { decodeCursor, PAGE_FETCH, toPage } from '../platform/paging.js';
 import { selectEvents } from './sql.js';
 
 const EXPORT_BATCH = 2000;
-const COLUMNS = ['occurredAt', 'action', 'userId', 'userEmail', 'userName', 'details'];
+const CSV = {
+  columns: ['occurredAt', 'action', 'userId', 'userEmail', 'userName', 'details'],
+  escape_formulas: true,
+  cast: { date: (date) => date.toISOString() },
+};
 
 export const auditFilterSchema = z.object({ action: line(), userId: id, from: instant, to: instant, cursor }).partial();
 
@@ -15,24 +19,17 @@ export async function listAudit({ db }, { tenant }, filter) {
   return toPage(await selectEvents(db, tenant.id, { ...filter, beforeId }, PAGE_FETCH), (event) => event.id);
 }
 
-async function* everyEvent(db, tenantId, filter) {
+// A batch at a time, because each write to a compressed answer is a trip to another thread.
+async function* csvChunks(db, tenantId, filter) {
+  // Excel needs the byte-order mark to read it as UTF-8.
+  yield stringify([], { ...CSV, bom: true, header: true });
   let batch = [];
   do {
     batch = await selectEvents(db, tenantId, { ...filter, beforeId: batch.at(-1)?.id }, EXPORT_BATCH);
-    yield* batch;
+    yield stringify(batch, CSV);
   } while (batch.length === EXPORT_BATCH);
 }
 
-/** Streams the log to `destination` as CSV. Excel needs the byte-order mark to read it as UTF-8. */
+/** Streams the log to `destination` as CSV. */
 export const exportAudit = ({ db }, { tenant }, filter, destination) =>
-  pipeline(
-    everyEvent(db, tenant.id, filter),
-    stringify({
-      bom: true,
-      header: true,
-      columns: COLUMNS,
-      escape_formulas: true,
-      cast: { date: (date) => date.toISOString() },
-    }),
-    destination,
-  );
+  pipeline(csvChunks(db, tenant.id, filter), destination);

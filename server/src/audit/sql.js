@@ -12,9 +12,11 @@ export const selectEvents = (db, tenantId, { beforeId, action, userId, from, to 
     `SELECT id, occurred_at AS "occurredAt", action, user_id AS "userId", user_email AS "userEmail",
        user_name AS "userName", details
      FROM audit_events
-     WHERE tenant_id = $1 AND ($2::bigint IS NULL OR id < $2) AND ($3::text IS NULL OR starts_with(action, $3))
-       AND ($4::text IS NULL OR $4 IN (user_id, details ->> 'userId'))
+     WHERE tenant_id = $1 AND ($3::text IS NULL OR starts_with(action, $3))
+       AND ($2::bigint IS NULL
+         OR (occurred_at, id) < (SELECT occurred_at, id FROM audit_events WHERE tenant_id = $1 AND id = $2))
+       AND ($4::text IS NULL OR user_id = $4 OR details ->> 'userId' = $4)
        AND ($5::timestamptz IS NULL OR occurred_at >= $5) AND ($6::timestamptz IS NULL OR occurred_at < $6)
-     ORDER BY id DESC LIMIT $7`,
+     ORDER BY occurred_at DESC, id DESC LIMIT $7`,
     [tenantId, beforeId, action, userId, from, to, count],
   );

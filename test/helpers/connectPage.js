@@ -1,10 +1,10 @@
 import { AUTH_RETURN_URL } from '@inro/rules/links.js';
 import { freePort } from '../../dev/ports.js';
 import { startIdentityProvider } from '../../dev/systems/accounts/identityProvider.js';
+import { logInAtProvider } from '../../dev/systems/accounts/providerLogin.js';
 import { startSession } from '../../server/src/auth/index.js';
 import { newId } from '../../server/src/platform/ids.js';
 import { httpClient } from './http.js';
-import { logInAtProvider } from './identityProvider.js';
 
 /** Visits one of the server's pages as the auth browser would, posting `form` if given. */
 export async function visit(inro, url, form) {

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { after, afterEach, before, describe, it } from 'node:test';
+import { logInAtProvider } from '../../../dev/systems/accounts/providerLogin.js';
 import { limits } from '../../../rules/limits.js';
 import { httpClient, outcome } from '../../helpers/http.js';
-import { logInAtProvider } from '../../helpers/identityProvider.js';
 import { startInro } from '../../helpers/inro.js';
 import { startSingleSignOn } from '../../helpers/singleSignOn.js';
 

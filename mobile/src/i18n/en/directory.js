@@ -31,7 +31,7 @@ export const directory = {
   phone: 'Phone',
   mobile: 'Mobile',
   extension: 'Extension',
-  shortExtension: 'ext. {{extension}}',
+  shortExtension: 'ext.\u00a0{{extension}}',
   email: 'Email',
   company: 'Company',
   noAccount: 'Does not use Inro',

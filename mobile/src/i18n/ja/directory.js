@@ -31,7 +31,7 @@ export const directory = {
   phone: '電話番号',
   mobile: '携帯電話',
   extension: '内線',
-  shortExtension: '内線 {{extension}}',
+  shortExtension: '内\u2060線\u00a0{{extension}}',
   email: 'メールアドレス',
   company: '会社',
   noAccount: 'Inroを利用していません',

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { after, before, describe, it } from 'node:test';
 import { fileURLToPath } from 'node:url';
 import { runAdmin } from '../../helpers/admin.js';
-import { addDirectory, namesOf, STAFF } from '../../helpers/directory.js';
+import { addDirectory, crowdOf, namesOf, STAFF } from '../../helpers/directory.js';
 import { outcome } from '../../helpers/http.js';
 import { startInro } from '../../helpers/inro.js';
 
@@ -18,6 +18,18 @@ describe('importing people', () => {
     const { importFile } = await addDirectory(inro, { staff: null });
     assert.equal(tally(await importFile(file)), '9 added, 0 changed, 0 unchanged');
     assert.equal(tally(await importFile(file)), '0 added, 0 changed, 9 unchanged');
+  });
+
+  it('adds thousands of people once, though their file is sent twice at the same time', async () => {
+    const { importFile, admin } = await addDirectory(inro);
+    const file = STAFF + crowdOf(2500, 'Depot');
+    assert.deepEqual((await Promise.all([importFile(file), importFile(file)])).map(tally).sort(), [
+      '0 added, 0 changed, 2507 unchanged',
+      '2500 added, 0 changed, 7 unchanged',
+    ]);
+    assert.equal((await admin.get('/directory/tree')).body.headCount, 2506);
+    await importFile(STAFF, 'markMissingLeft=true');
+    assert.equal((await admin.get('/directory/tree')).body.headCount, 6);
   });
 
   it('matches by id, else by email, and keeps the fields whose columns are absent', async () => {

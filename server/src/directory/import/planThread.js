@@ -20,43 +20,57 @@ function planEdits(rows, matches, tenant) {
   });
 }
 
-const inBatches = (people) =>
-  Array.from({ length: Math.ceil(people.length / PEOPLE_PER_BATCH) }, (_, index) =>
-    asBatch(people.slice(index * PEOPLE_PER_BATCH, (index + 1) * PEOPLE_PER_BATCH)),
-  );
+function* inBatches(items) {
+  for (let start = 0; start < items.length; start += PEOPLE_PER_BATCH) {
+    yield items.slice(start, start + PEOPLE_PER_BATCH);
+  }
+}
 
-async function plan({ file, encoding, markMissingLeft, tenant, units, peopleJson }) {
+const savingStep = (edits) => ({
+  batch: asBatch(edits.map((edit) => edit.after)),
+  emails: [...new Set(edits.flatMap(({ before, after }) => [before.email, after.email]))],
+});
+
+/** Steps that make a directory match a file: its `newUnits`, each `batch` of people, and last the `counts`. */
+async function* plan({ file, encoding, markMissingLeft, tenant, units, peopleJson }) {
   const bytes = Buffer.from(file);
   const table = isWorkbook(bytes) ? await readWorkbook(bytes) : readCsv(bytes, encoding, tenant.region);
   const faults = collectFaults(table.columns);
   const rows = readRows(table, tenant.region, faults);
   const newUnits = placeInUnits(rows, units, tenant.id);
   const { matches, missing } = matchPeople(rows, JSON.parse(peopleJson), faults);
+  const added = rows.length - matches.size;
+  const isGrowing = added > PEOPLE_PER_BATCH;
+  yield { newUnits, isGrowing };
 
-  const listed = planEdits(rows, matches, tenant);
+  let edited = 0;
+  for (const someRows of inBatches(rows)) {
+    const edits = planEdits(someRows, matches, tenant);
+    edited += edits.length;
+    yield savingStep(edits);
+  }
   const absent = missing.filter((person) => person.status === 'active');
   const leaving = markMissingLeft ? absent.map((before) => ({ before, after: { ...before, status: 'left' } })) : [];
-  const edits = listed.concat(leaving);
-  const added = rows.length - matches.size;
-  return {
-    newUnits,
-    batches: inBatches(edits.map((edit) => edit.after)),
-    emails: [...new Set(edits.flatMap(({ before, after }) => [before.email, after.email]))],
-    counts: {
-      added,
-      changed: listed.length - added,
-      unchanged: rows.length - listed.length,
-      missing: absent.length,
-      markedLeft: leaving.length,
-      unitsAdded: newUnits.length,
-    },
-    source: { ...table.source, ignoredColumns: ignoredHeadings(table) },
+  for (const edits of inBatches(leaving)) yield savingStep(edits);
+
+  const counts = {
+    added,
+    changed: edited - added,
+    unchanged: rows.length - edited,
+    missing: absent.length,
+    markedLeft: leaving.length,
+    unitsAdded: newUnits.length,
   };
+  yield { counts, isGrowing, source: { ...table.source, ignoredColumns: ignoredHeadings(table) } };
 }
 
-/** What to write so that a directory matches a file, or a `refusal`: a Problem cannot be thrown across threads. */
-export const planImport = (input) =>
-  plan(input).catch((error) => {
+/** Posts each step as it is ready, so the database stores one while the next is made. */
+export async function postPlan({ port, ...input }) {
+  try {
+    for await (const step of plan(input)) port.postMessage(step);
+  } catch (error) {
+    // Thrown across threads, a Problem would lose its code.
     if (!(error instanceof Problem)) throw error;
-    return { refusal: error.toJSON() };
-  });
+    port.postMessage({ refusal: error.toJSON() });
+  }
+}

@@ -2,10 +2,10 @@ import { z } from 'zod';
 import { email, line, text } from './fields.js';
 import { limits } from './limits.js';
 
-export const roleSchema = z.enum(['employee', 'admin']);
+const roleSchema = z.enum(['employee', 'admin']);
 export const languageSchema = z.enum(['en', 'ja']);
 
-export const newPasswordSchema = text(limits.passwordMaxCharacters).min(
+const newPasswordSchema = text(limits.passwordMaxCharacters).min(
   limits.passwordMinCharacters,
   `Use at least ${limits.passwordMinCharacters} characters`,
 );

@@ -5,7 +5,7 @@ import { Problem } from '../platform/problem.js';
 export const userCommand = ({ run, ...command }) => ({
   ...command,
   forTenant: true,
-  required: { '--email <email>': 'their email address' },
+  required: { '--email <email>': 'their email address', ...command.required },
   async run({ services, by, options: { email, ...options } }) {
     const user = await findUserByEmail(services.db, by.tenant.id, email);
     if (!user) throw new Problem('not_found', { message: `${by.tenant.code} has no account for ${email}.` });

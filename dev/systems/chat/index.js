@@ -2,7 +2,7 @@ import { MINUTE } from '@inro/rules/limits.js';
 import { editMessage, reactToMessage } from '../../../server/src/chat/changing.js';
 import { MESSAGES_CHANGED } from '../../../server/src/chat/feeds.js';
 import { createRoom } from '../../../server/src/chat/membership.js';
-import { appendMessages } from '../../../server/src/chat/messagesSql.js';
+import { appendMessages } from '../../../server/src/chat/appendSql.js';
 import { changeSettings } from '../../../server/src/chat/rooms.js';
 import { draftMessage } from '../../../server/src/chat/sending.js';
 import { messageIdOf } from '../../../server/src/chat/shapes.js';
@@ -27,7 +27,7 @@ async function seedConversation(services, { tenant, users }, { title, members, l
     const replyTo = answers && messageIdOf(roomId, answers);
     const draft = await draftMessage(services, as(sender), { roomId, body, replyTo, ...file });
     const notice = { ...services.bus.envelope, topic: MESSAGES_CHANGED };
-    await appendMessages(services.db, [draft], new Date(minutesAgo(age)), notice);
+    await appendMessages(services.db, [draft], { sentAt: new Date(minutesAgo(age)), notice });
 
     const messageId = messageIdOf(roomId, index + 1);
     if (correctedTo) await editMessage(services, as(sender), { messageId, body: correctedTo });

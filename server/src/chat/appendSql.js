@@ -38,7 +38,7 @@ function appendIfNext(db, draft, { id, seq, revision }, ending) {
 export async function appendMessages(db, drafts, { knownRooms, sentAt, notice: { channel, origin, topic } }) {
   const roomIds = [...new Set(drafts.map(({ roomId }) => roomId))];
   const ending = [sentAt, channel, JSON.stringify({ origin, topic, payload: roomIds })];
-  const known = drafts.length === 1 && knownRooms.get(roomIds[0]);
+  const known = drafts.length === 1 && knownRooms?.get(roomIds[0]);
   const alone = known && (await appendIfNext(db, drafts[0], known, ending));
   return alone ? [alone] : db.rows(APPEND_BATCH, [roomIds, JSON.stringify(drafts), ...ending]);
 }

@@ -3,6 +3,8 @@ import { userInfo } from 'node:os';
 import pg from 'pg';
 import { newId } from '../server/src/platform/ids.js';
 
+const UNFINISHED = 'Inro has not finished its sample data';
+
 function localServerUrl() {
   // A local PostgreSQL usually trusts its socket, but asks for a password over TCP.
   const socketFolder = ['/var/run/postgresql', '/tmp'].find((folder) => existsSync(`${folder}/.s.PGSQL.5432`));
@@ -21,19 +23,36 @@ async function onServer(statement, values) {
   }
 }
 
-/** The address of a database of this name on the developer's server, created if need be. */
-export async function ensureDatabase(name) {
-  const { rowCount } = await onServer('SELECT FROM pg_database WHERE datname = $1', [name]);
-  if (rowCount === 0) await onServer(`CREATE DATABASE ${pg.escapeIdentifier(name)} ENCODING 'UTF8' TEMPLATE template0`);
-  return Object.assign(new URL(serverUrl), { pathname: `/${name}` }).href;
+const urlOf = (name) => Object.assign(new URL(serverUrl), { pathname: `/${name}` }).href;
+
+const create = (name) => onServer(`CREATE DATABASE ${name} ENCODING 'UTF8' TEMPLATE template0`);
+
+const cutConnections = (name) =>
+  onServer('SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = $1 AND usename = user', [name]);
+
+// WITH (FORCE) would fail for an ordinary role whenever autovacuum is at work in the database.
+async function drop(name) {
+  await onServer(`ALTER DATABASE ${name} ALLOW_CONNECTIONS false`);
+  await cutConnections(name);
+  await onServer(`DROP DATABASE ${name}`);
+}
+
+/** Runs `start(url)` on a database that outlives it. One whose first start was cut short is made afresh. */
+export async function startOnKeptDatabase(name, start) {
+  const notes = `SELECT shobj_description(oid, 'pg_database') AS note FROM pg_database WHERE datname = $1`;
+  const [existing] = (await onServer(notes, [name])).rows;
+  if (existing && existing.note !== UNFINISHED) return start(urlOf(name));
+
+  if (existing) await drop(name);
+  await create(name);
+  await onServer(`COMMENT ON DATABASE ${name} IS '${UNFINISHED}'`);
+  const started = await start(urlOf(name));
+  await onServer(`COMMENT ON DATABASE ${name} IS NULL`);
+  return started;
 }
 
 export async function createScratchDatabase() {
   const name = `inro_scratch_${newId().toLowerCase()}`;
-  return {
-    url: await ensureDatabase(name),
-    cutConnections: () =>
-      onServer('SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = $1 AND usename = user', [name]),
-    drop: () => onServer(`DROP DATABASE ${name} WITH (FORCE)`),
-  };
+  await create(name);
+  return { name, url: urlOf(name), cutConnections: () => cutConnections(name), drop: () => drop(name) };
 }

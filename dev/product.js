@@ -10,9 +10,9 @@ const PORTS_PER_SYSTEM = 10;
 export async function startProduct({ databaseUrl, port, metroUrl, ...overrides }) {
   const controls = express.Router();
   const started = [];
-  for (const [name, start] of Object.entries(systems)) {
+  for (const start of Object.values(systems)) {
     const firstPort = port + PORTS_PER_SYSTEM * (started.length + 1);
-    started.push({ name, ...(await start({ firstPort, serverPort: port })) });
+    started.push(await start({ firstPort, serverPort: port }));
   }
   const merged = (part) => Object.assign({}, ...started.map((system) => system[part]));
 

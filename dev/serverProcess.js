@@ -15,7 +15,7 @@ export async function startServerProcess({ databaseUrl, port, environment, nodeA
   });
   const exited = once(child, 'exit');
   while (!(await fetch(`${url}/health`).catch(() => null))?.ok) {
-    if (child.exitCode !== null) throw new Error('The server stopped while starting.');
+    if (child.exitCode !== null || child.signalCode) throw new Error('The server stopped while starting.');
     await sleep(50);
   }
   return {

@@ -1,5 +1,6 @@
 import { failureLine } from './src/platform/failures.js';
 import { migrate } from './src/platform/migrate.js';
+import { whenToldToStop } from './src/platform/process.js';
 import { readSettings } from './src/platform/settings.js';
 import { createServer } from './src/server.js';
 import { createServices } from './src/services.js';
@@ -8,7 +9,8 @@ try {
   const services = createServices(readSettings(process.env));
   await migrate(services);
   const server = await createServer(services);
-  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => server.stop());
+  await whenToldToStop();
+  await server.stop();
 } catch (error) {
   console.error(failureLine(error));
   process.exit(1);

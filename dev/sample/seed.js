@@ -27,15 +27,8 @@ export async function loadCompanies({ db }) {
 }
 
 export async function seedOnce(services, systems) {
-  const { db } = services;
-  await db.query('CREATE TABLE IF NOT EXISTS sample_seeds (name text PRIMARY KEY)');
-  async function once(name, seed) {
-    if (await db.row('SELECT name FROM sample_seeds WHERE name = $1', [name])) return;
-    await seed();
-    await db.query('INSERT INTO sample_seeds VALUES ($1)', [name]);
-  }
-
-  await once('companies', () => createCompanies(services));
+  if (await findTenantByCode(services.db, sampleCompanies.aozora.code)) return;
+  await createCompanies(services);
   const companies = await loadCompanies(services);
-  for (const { name, seed } of systems) if (seed) await once(name, () => seed(services, companies));
+  for (const { seed } of systems) await seed?.(services, companies);
 }

@@ -10,6 +10,10 @@ export function perProcess(create) {
 /** What all domains offer under `name`. It lets a lower domain call a higher one without importing it. */
 export const contributions = ({ domains }, name) => domains.flatMap((domain) => domain[name] ?? []);
 
+/** Later signals are ignored, because under npm one Ctrl-C arrives twice: from the terminal, and passed on by npm. */
+export const whenToldToStop = () =>
+  new Promise((resolve) => ['SIGINT', 'SIGTERM'].forEach((signal) => process.on(signal, resolve)));
+
 /** Clean-ups run last first, so that nothing outlives what it depends on. */
 export function createLifetime(log) {
   const cleanUps = [];

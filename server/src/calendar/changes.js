@@ -28,7 +28,7 @@ function momentAt(zone, instant) {
 }
 
 /** The `{start, end}` moments of an occurrence. */
-export const spanOf = ({ start, days, to }) => ({
+const spanOf = ({ start, days, to }) => ({
   start,
   end: start.isDate ? { ...start, wall: start.wall + days * DAY } : momentAt(start.zone, to),
 });

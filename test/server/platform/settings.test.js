@@ -33,9 +33,14 @@ describe('settings', () => {
     }
   });
 
-  it('says in one line what to do when there is no database', async () => {
-    const { exitCode, stderr } = await runAdmin('postgres:///inro?host=/nonexistent', ['migrate']);
-    assert.equal(exitCode, 1);
-    assert.match(stderr, /^.*Cannot reach PostgreSQL\. Start it, or set DATABASE_URL.*\n$/);
-  });
+  for (const [fault, databaseUrl, line] of [
+    ['there is no database', 'postgres:///inro?host=/nonexistent', /^.*Cannot reach PostgreSQL\. Start it.*\n$/],
+    ['its password is not encoded', 'postgres://inro:a#b@localhost/inro', /^Invalid URL\. Check DATABASE_URL.*\n$/],
+  ]) {
+    it(`says in one line what to do when ${fault}`, async () => {
+      const { exitCode, stderr } = await runAdmin(databaseUrl, ['migrate']);
+      assert.equal(exitCode, 1);
+      assert.match(stderr, line);
+    });
+  }
 });

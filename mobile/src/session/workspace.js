@@ -26,8 +26,10 @@ export function createWorkspace({ device, session }) {
     onWipe: (cleanUp) => void (requests.signal.aborted ? cleanUp() : cleanUps.push(cleanUp)),
     wipe() {
       requests.abort();
+      // Emptied as well as dropped, because one stray reference would otherwise keep their content in memory.
+      for (const query of queryClient.getQueryCache().getAll()) query.reset();
       queryClient.clear();
-      return Promise.allSettled(cleanUps.map(async (cleanUp) => cleanUp()));
+      return Promise.allSettled(cleanUps.splice(0).map(async (cleanUp) => cleanUp()));
     },
   };
 }

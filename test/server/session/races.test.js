@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, before, describe, it } from 'node:test';
 import { HOUR } from '@inro/rules/limits.js';
+import { oncePer } from '../../../mobile/src/session/oncePer.js';
 import { setContractActive } from '../../../server/src/tenants/index.js';
 import { createHandset } from '../../helpers/appSession.js';
 import { eventually } from '../../helpers/eventually.js';
@@ -88,6 +89,17 @@ describe("the app's session on a slow and lossy network", () => {
     deliver();
     await assert.rejects(request, { code: 'cancelled' });
     assert.deepEqual(queryClient.getQueryCache().getAll(), []);
+  });
+
+  it('leaves no content in a wiped workspace that something still refers to', async (test) => {
+    const { app } = await openApp(test);
+    const { workspace } = app.state();
+    const notesOf = oncePer(() => []);
+    notesOf(workspace).push('Merger');
+    await workspace.queryClient.prefetchQuery({ queryKey: ['mail'], queryFn: () => 'Merger', gcTime: Infinity });
+    const [query] = workspace.queryClient.getQueryCache().getAll();
+    await app.signOut();
+    assert.deepEqual([notesOf(workspace), query.state.data], [[], undefined]);
   });
 
   it('shares one refresh among requests refused together', async (test) => {

@@ -4,6 +4,7 @@ import { guardedFetch } from '../connectors/index.js';
 import { cleanImage } from '../files/index.js';
 import { found, Problem } from '../platform/problem.js';
 import { perProcess } from '../platform/process.js';
+import { readAtMost } from '../platform/streams.js';
 import { readContent } from './content.js';
 
 const FETCH_MS = 15 * SECOND;
@@ -28,15 +29,10 @@ const addressListsOf = perProcess(
 async function download(services, tenant, address) {
   const init = { signal: AbortSignal.timeout(FETCH_MS), headers: { accept: 'image/*' } };
   const response = await services.publicFetch(services, tenant)(address.replace(/^http:/i, 'https:'), init);
-  const chunks = [];
-  let size = 0;
-  for await (const chunk of response.body ?? []) {
-    size += chunk.length;
-    if (size > limits.mailRemoteImageBytes) throw new Problem('file_too_large');
-    chunks.push(chunk);
-  }
+  const bytes = await readAtMost(response.body ?? [], limits.mailRemoteImageBytes);
+  if (!bytes) throw new Problem('file_too_large');
   found(response.ok);
-  return Buffer.concat(chunks);
+  return bytes;
 }
 
 /** The remote image at `position` in a mail, fetched by the server and encoded anew, as `{bytes, mime}`. */

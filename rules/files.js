@@ -26,3 +26,5 @@ export const fileSorts = ['name', 'newest', 'largest'];
 
 /** The widths in pixels at which the Viewer draws a page. */
 export const pageWidths = [1080, 2160, 4096];
+
+export const isUnderWay = (job) => job?.status === 'queued' || job?.status === 'converting';

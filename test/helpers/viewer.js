@@ -1,3 +1,4 @@
+import { isUnderWay } from '@inro/rules/files.js';
 import sharp from 'sharp';
 import { devSandboxing } from '../../dev/sandboxing/index.js';
 import { findSandboxing } from '../../server/src/sandbox/index.js';
@@ -26,7 +27,7 @@ export function upload(person, name, bytes) {
 export async function settled(person, answer) {
   const { status, body: job } = await answer;
   if (status !== 200) throw new Error(`The Viewer answered ${status} ${job.code}`);
-  if (!['queued', 'converting'].includes(job.status)) return job;
+  if (!isUnderWay(job)) return job;
   return settled(person, person.get(`/render/${job.id}?after=${job.revision}`));
 }
 

@@ -1,17 +1,16 @@
 import { unescape } from 'node:querystring';
-import { Readable } from 'node:stream';
 import { isStorable } from '@inro/rules/fields.js';
 import { limits } from '@inro/rules/limits.js';
 import { accountFetch, withAccount } from '../connectors/index.js';
+import { hasChild, readMultistatus, textOf } from '../dav/index.js';
 import { Problem } from '../platform/problem.js';
-import { readMultistatus } from './multistatus.js';
+import { readAtMost } from '../platform/streams.js';
 
 const PROPFIND = `<?xml version="1.0" encoding="utf-8"?>
 <propfind xmlns="DAV:"><prop><resourcetype/><getcontentlength/><getlastmodified/><getetag/></prop></propfind>`;
-const MAX_LISTING_BYTES = 32 * 1024 * 1024;
 const HIDDEN_STATUSES = [403, 404, 410];
 
-const segmentsOf = (url, base) => new URL(url, base).pathname.split('/').filter(Boolean).map(unescape);
+const segmentsOf = (url) => new URL(url).pathname.split('/').filter(Boolean).map(unescape);
 
 /** A path is relative to the connector's address, unescaped, and ends in a slash for a folder. */
 function urlOf({ baseUrl }, path) {
@@ -20,54 +19,41 @@ function urlOf({ baseUrl }, path) {
   return url.href;
 }
 
-async function* chunksOf(response, maxBytes, tooLarge) {
-  if (!response.ok) {
+const request = (services, actor, { connector, path }, options, read) =>
+  withAccount(services, actor, connector, async (account) => {
+    const response = await accountFetch(services, actor.tenant, connector, account)(urlOf(connector, path), options);
+    if (response.ok) return read(response);
     await response.body?.cancel();
     throw new Problem(HIDDEN_STATUSES.includes(response.status) ? 'not_found' : 'connector_refused');
-  }
-  let size = 0;
-  try {
-    for await (const chunk of response.body) {
-      size += chunk.length;
-      if (size > maxBytes) break;
-      yield chunk;
-    }
-  } catch (cause) {
-    throw new Problem('connector_unavailable', { cause });
-  }
-  if (size > maxBytes) throw new Problem(tooLarge);
-}
+  });
 
-const signedIn = (services, actor, connector, work) =>
-  withAccount(services, actor, connector, (account) => work(accountFetch(services, actor.tenant, connector, account)));
-
-function toEntry(facts, url) {
-  const segments = segmentsOf(facts.get('href'), url);
-  const size = Number(facts.get('getcontentlength')) || 0;
-  const modifiedAt = new Date(facts.get('getlastmodified')).toJSON() ?? undefined;
-  const version = JSON.stringify([facts.get('getetag'), modifiedAt, size]);
+function toEntry({ url, props }) {
+  const segments = segmentsOf(url);
+  const size = Number(textOf(props.getcontentlength)) || 0;
+  const modifiedAt = new Date(textOf(props.getlastmodified)).toJSON() ?? undefined;
   return {
     depth: segments.length,
     name: segments.at(-1),
-    isFolder: facts.has('collection'),
+    isFolder: hasChild(props.resourcetype, 'collection'),
     size,
     modifiedAt,
-    version,
+    version: JSON.stringify([textOf(props.getetag), modifiedAt, size]),
   };
 }
 
-const describe = (services, actor, { connector, path }, depth) =>
-  signedIn(services, actor, connector, async (fetch) => {
-    const url = urlOf(connector, path);
-    const response = await fetch(url, {
-      method: 'PROPFIND',
-      headers: { depth, 'content-type': 'text/xml' },
-      body: PROPFIND,
-    });
-    return (await readMultistatus(chunksOf(response, MAX_LISTING_BYTES, 'limit_reached')))
-      .filter((facts) => facts.has('propstat') && URL.canParse(facts.get('href'), url))
-      .map((facts) => toEntry(facts, url));
-  });
+async function readEntries(response) {
+  const entries = [];
+  for await (const resource of readMultistatus(response)) {
+    // What the person may not see is listed with an error in place of its properties.
+    if (Object.keys(resource.props).length > 0) entries.push(toEntry(resource));
+  }
+  return entries;
+}
+
+function describe(services, actor, place, depth) {
+  const options = { method: 'PROPFIND', headers: { depth, 'content-type': 'text/xml' }, body: PROPFIND };
+  return request(services, actor, place, options, readEntries);
+}
 
 // A name becomes part of a path, so it must not be able to leave its folder.
 const isPlainName = (name) => isStorable(name) && !/\/|^\.\.?$/.test(name);
@@ -80,8 +66,11 @@ export async function listEntries(services, actor, place) {
 
 export const describeEntry = async (services, actor, place) => (await describe(services, actor, place, '0'))[0];
 
-export const fetchEntry = (services, actor, { connector, path }) =>
-  signedIn(services, actor, connector, async (fetch) => {
-    const response = await fetch(urlOf(connector, path), { signal: AbortSignal.timeout(limits.conversionMs) });
-    return Buffer.concat(await Readable.from(chunksOf(response, limits.viewedFileBytes, 'file_too_large')).toArray());
+export const fetchEntry = (services, actor, place) =>
+  request(services, actor, place, { signal: AbortSignal.timeout(limits.conversionMs) }, async ({ body }) => {
+    const bytes = await readAtMost(body, limits.viewedFileBytes).catch((cause) => {
+      throw new Problem('connector_unavailable', { cause });
+    });
+    if (!bytes) throw new Problem('file_too_large');
+    return bytes;
   });

@@ -1,4 +1,5 @@
 import { EventEmitter, once } from 'node:events';
+import { isUnderWay } from '@inro/rules/files.js';
 import { HOUR, limits, SECOND } from '@inro/rules/limits.js';
 import { recordAudit } from '../audit/index.js';
 import { openToView } from '../files/index.js';
@@ -20,8 +21,6 @@ export const sealed = {
   entries: sealedColumn('sealed_entries', 'archive entries'),
   password: sealedColumn('sealed_password', 'file password'),
 };
-
-const isUnderWay = ({ status }) => status === 'queued' || status === 'converting';
 
 /** Page 1 can be fetched as soon as `pagesReady` says so, while the rest is still converting. */
 export function toRenderJob({ id, fileId, status, pageCount, error, revision, triesLeft, isArchive, hasFirstPage }) {

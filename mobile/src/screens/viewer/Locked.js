@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { filePasswordSchema, passwordTries } from '@inro/rules/filePasswords.js';
+import { isUnderWay } from '@inro/rules/files.js';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -15,7 +16,6 @@ import { StateMessage } from '../../components/StateMessage.js';
 import { Text } from '../../components/Text.js';
 import { useOnline } from '../../session/context.js';
 import { makeStyles } from '../../theme/index.js';
-import { isUnderWay } from './useRenderJob.js';
 
 function PasswordSheet({ job, unlock, onClose }) {
   const { t } = useTranslation();

@@ -1,3 +1,4 @@
+import { isUnderWay } from '@inro/rules/files.js';
 import { useQuery } from '@tanstack/react-query';
 import { useId } from 'react';
 import { useApiMutation } from '../../api/hooks.js';
@@ -5,8 +6,6 @@ import { followRender, sendPassword, startRender } from '../../api/viewer.js';
 import { useWorkspace } from '../../session/context.js';
 
 const POLL_PAUSE_MS = 25;
-
-export const isUnderWay = (job) => job?.status === 'queued' || job?.status === 'converting';
 
 /** One opening of a file: starts its job and follows it until it settles. */
 export function useRenderJob(fileId) {

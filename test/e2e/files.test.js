@@ -29,10 +29,7 @@ describe('Files and the Viewer', needsChromium(), () => {
 
   before(async () => {
     const account = newAccount();
-    [inro, dav] = await Promise.all([
-      startConvertingInro({ office: true }),
-      startWebDavServer({ accounts: [account] }),
-    ]);
+    [inro, dav] = await Promise.all([startConvertingInro(), startWebDavServer({ accounts: [account] })]);
     await dav.write([
       { path: 'Sales/Proposal.docx', content: wordDocument({ title: 'Proposal', pages: 6 }) },
       { path: 'Sales/Terms.pdf', content: terms },

@@ -11,9 +11,9 @@ export const libreOffice = programs.libreOffice ?? 'soffice';
 export const sevenZip = programs.sevenZip ?? '7zz';
 export const bubblewrap = confinement?.[0] ?? 'a working bwrap';
 
-/** `startInro`, with a server that converts files for the Viewer. It starts LibreOffice only with `office`. */
-export function startConvertingInro({ office, environment, given } = {}) {
-  const sandboxing = { ...devSandboxing(), programs: { ...programs, ...(!office && { libreOffice: null }) } };
+/** `startInro`, with a server that converts files. Spare sandboxes would double a test's work, so it keeps none. */
+export function startConvertingInro({ environment, given } = {}) {
+  const sandboxing = { ...devSandboxing(), keptReady: [] };
   return startInro({ environment: { CONVERSION_WORKERS: '1', ...environment }, given: { sandboxing, ...given } });
 }
 

@@ -5,6 +5,8 @@ import CFB from 'cfb';
 import iconv from 'iconv-lite';
 import { slideDeck } from '../../../dev/documents/slides.js';
 import { workbook } from '../../../dev/documents/workbook.js';
+import { devSandboxing } from '../../../dev/sandboxing/index.js';
+import { whenSparesAreWarm } from '../../../server/src/sandbox/index.js';
 import { importOf } from '../../../server/src/sandbox/inside/office/plainText.js';
 import { needs } from '../../helpers/programs.js';
 import {
@@ -23,7 +25,7 @@ const fixture = (name) => readFile(new URL(`../../fixtures/office/${name}`, impo
 describe('Office files', { ...needs(libreOffice), concurrency: 2 }, () => {
   let inro, emi;
   before(async () => {
-    inro = await startConvertingInro({ office: true, environment: { CONVERSION_WORKERS: '2' } });
+    inro = await startConvertingInro({ environment: { CONVERSION_WORKERS: '2' } });
     emi = await (await inro.addCompany()).addPerson();
   });
   after(() => inro.stop());
@@ -67,6 +69,15 @@ describe('Office files', { ...needs(libreOffice), concurrency: 2 }, () => {
     const job = await uploadAndRender(emi, 'Board.xlsx', CFB.write(container, { type: 'buffer' }));
     assert.equal(stateOf(job), 'failed rights_managed');
   });
+});
+
+test('a sandbox that has rehearsed shows the real document', needs(libreOffice), async (t) => {
+  const inro = await startConvertingInro({ given: { sandboxing: devSandboxing() } });
+  t.after(() => inro.stop());
+  const emi = await (await inro.addCompany()).addPerson();
+  await whenSparesAreWarm(inro.services);
+  const job = await uploadAndRender(emi, 'blank.txt', '');
+  assert.deepEqual([job.pageCount, (await lookAtPage(emi, job)).dark], [1, 0]);
 });
 
 test('a table’s encoding and separator are found, also under a title row', async () => {

@@ -21,7 +21,7 @@ function startProbe(t) {
 }
 
 async function personOn(t, sandboxing) {
-  const inro = await startConvertingInro({ given: { sandboxing } });
+  const inro = await startConvertingInro({ given: { sandboxing: { ...sandboxing, keptReady: [] } } });
   t.after(() => inro.stop());
   return [await (await inro.addCompany()).addPerson(), inro.logLines.join()];
 }

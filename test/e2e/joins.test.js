@@ -73,12 +73,18 @@ describe('one feature leads to another', needsChromium(), () => {
     await seeMailTo('yui.takahashi@aozora.example');
   });
 
-  it('from a link in a mail to a company app, signed in', async () => {
+  it('from Files to a mail, and from that to the Viewer and a company app, signed in', async () => {
     await page.goto(`/mail/compose?${new URLSearchParams({ to: MIKA.email, subject: 'Claims', body: expensesUrl })}`);
+    await mika.press('mail.attach');
+    for (const choice of ['Choose from Files', 'Company documents', 'Warehouse plan.png']) await mika.open(choice);
+    await button(page, 'Remove Warehouse plan.png').waitFor();
     await mika.press('mail.send');
     await see(page, 'Mail sent');
     await mika.goTo('mail');
     await mika.open('Claims');
+    await mika.open('Warehouse plan.png');
+    await seeFirstPage();
+    await mika.back();
     await follow(expensesUrl);
     await see(webPage(page), 'Mika Sato');
   });

@@ -1,7 +1,7 @@
 import { excerptOf } from '@inro/rules/chat.js';
 
 /** What is left of a message, or of its excerpt, after a `deleted` event. */
-export function tombstoneOf({ file, replyTo, quote, reactions, ...message }, { seq }) {
+function tombstoneOf({ file, replyTo, quote, reactions, ...message }, { seq }) {
   return { ...message, seq, deleted: true, body: '', fileRef: null, editedAt: null };
 }
 

@@ -9,6 +9,7 @@ import { useRoomUnread } from '../../../chat/useChat.js';
 import { Badge } from '../../../components/Badge.js';
 import { Banner } from '../../../components/Banner.js';
 import { IconButton } from '../../../components/IconButton.js';
+import { ListCell } from '../../../components/ListCell.js';
 import { StateMessage } from '../../../components/StateMessage.js';
 import { makeStyles } from '../../../theme/index.js';
 import { MessageRow } from './MessageRow.js';
@@ -69,6 +70,7 @@ export function MessageList({ room, timeline, rows, listRef, highlighted, isJump
         keyExtractor={keyOf}
         getItemType={kindOf}
         renderItem={renderItem}
+        CellRendererComponent={ListCell}
         initialScrollIndex={firstIndex}
         maintainVisibleContentPosition={{
           startRenderingFromBottom: true,

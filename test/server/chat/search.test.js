@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, before, describe, it } from 'node:test';
+import { DAY } from '@inro/rules/limits.js';
 import fc from 'fast-check';
 import { indexSomeBlocks } from '../../../server/src/chat/searchIndex.js';
 import { addChatters, addGroup, bodiesOf, fetchAll, NO_RATE_LIMIT, sayAll } from '../../helpers/chat.js';
@@ -26,7 +27,7 @@ describe('message search', () => {
     assert.deepEqual([hit.roomTitle, rest], ['Finance', []]);
   });
 
-  it('agrees with reading every message: before indexing, after it, and after edits', async () => {
+  it('agrees with reading every message, old or recent: before indexing, after it, and after edits', async () => {
     const { emi, taro, room } = await addChatters(inro);
     const words = fc.array(fc.constantFrom(...'営業部見積書会議', 'quote ', 'price ', 'meeting '), {
       minLength: 1,
@@ -34,7 +35,11 @@ describe('message search', () => {
     });
     const bodies = fc.sample(words, { seed: 4, numRuns: 2400 }).map((list) => list.join(''));
     const rooms = [room, await addGroup(emi, [taro]), await addGroup(emi, [taro])];
-    const messages = await Promise.all(bodies.map((body, index) => emi.say(rooms[index % 3], body)));
+    const spread = (some, roomCount) => Promise.all(some.map((body, index) => emi.say(rooms[index % roomCount], body)));
+    inro.clock.advance(-90 * DAY);
+    const old = await spread(bodies.slice(0, 1300), 3);
+    inro.clock.reset();
+    const messages = [...old, ...(await spread(bodies.slice(1300), 2))];
 
     async function assertAgreement() {
       for (const q of ['営業', '見積書', 'uot ric 会', 'tingme', 'zebra']) {

@@ -1,11 +1,9 @@
 import { readFile } from 'node:fs/promises';
 import { z } from 'zod';
-import { findUserByEmail } from '../auth/index.js';
 import { grantExtraTime, revokeExtraTime } from '../gate/index.js';
 import { Problem, validate } from '../platform/problem.js';
 import { changePolicy, currentPolicy, policyHistory, rollBackPolicy, versionSchema } from '../policy/index.js';
-
-const EMAIL = { '--email <email>': "the person's email address" };
+import { userCommand } from './userCommand.js';
 
 const CHANGE_OPTIONS = {
   '--dry-run': 'show the difference and change nothing',
@@ -23,12 +21,6 @@ async function readPatch(path) {
   } catch (error) {
     throw new Problem('invalid_request', { message: `${path} is not a JSON object in UTF-8: ${error.message}` });
   }
-}
-
-async function userIdOf({ db }, { tenant }, email) {
-  const user = await findUserByEmail(db, tenant.id, email);
-  if (!user) throw new Problem('not_found', { message: `${email} has no account at ${tenant.code}.` });
-  return user.id;
 }
 
 export const policyCommands = [
@@ -65,20 +57,15 @@ export const policyCommands = [
       return rollBackPolicy(services, by, to, rest);
     },
   },
-  {
+  userCommand({
     name: 'extra-time grant',
     description: 'let one person work outside usage hours',
-    forTenant: true,
-    required: { ...EMAIL, '--until <instant>': 'when it ends, such as 2030-01-31T22:00:00+09:00' },
-    run: async ({ services, by, options: { email, until } }) =>
-      grantExtraTime(services, by, await userIdOf(services, by, email), { until }),
-  },
-  {
+    required: { '--until <instant>': 'when it ends, such as 2030-01-31T22:00:00+09:00' },
+    run: ({ services, by, user, options: { until } }) => grantExtraTime(services, by, user.id, { until }),
+  }),
+  userCommand({
     name: 'extra-time revoke',
     description: "end one person's extra time",
-    forTenant: true,
-    required: EMAIL,
-    run: async ({ services, by, options }) =>
-      revokeExtraTime(services, by, await userIdOf(services, by, options.email)),
-  },
+    run: ({ services, by, user }) => revokeExtraTime(services, by, user.id),
+  }),
 ];

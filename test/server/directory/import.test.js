@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, before, describe, it } from 'node:test';
 import { fileURLToPath } from 'node:url';
+import { zipArchive } from '../../../dev/documents/zip.js';
 import { runAdmin } from '../../helpers/admin.js';
 import { addDirectory, crowdOf, namesOf, STAFF } from '../../helpers/directory.js';
 import { outcome } from '../../helpers/http.js';
@@ -111,6 +112,13 @@ describe('importing people', () => {
     assert.match(await refusal('PK\x03\x04 cut short'), /workbook is damaged/);
     assert.match(await refusal(STAFF, 'encoding=klingon'), /encoding klingon is unknown/);
     assert.match(await refusal(`name,unit\n${'a,b\n'.repeat(200_001)}`), /200,000 rows/);
+  });
+
+  it('refuses at once a workbook with a stray value far from its list', async () => {
+    const { importFile } = await addDirectory(inro, { staff: null });
+    const sheet = '<worksheet><sheetData><row r="1048576"><c r="XFD1048576"><v>1</v></c></row></sheetData></worksheet>';
+    const { body } = await importFile(await zipArchive({ 'xl/worksheets/sheet1.xml': sheet }));
+    assert.match(body.message, /as far as column XFD and row 1048576/);
   });
 
   it('imports a workbook by command', async () => {

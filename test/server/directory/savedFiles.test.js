@@ -20,6 +20,7 @@ const SAVED_AS = {
   'with a byte-order mark': `\ufeff${EUROPEAN}`,
   'by Excel in Europe': iconv.encode(EUROPEAN.replaceAll(',', ';').replaceAll('\n', '\r\n'), 'cp1252'),
   'by Excel in Japan': iconv.encode(JAPANESE.replaceAll('\n', '\r\n'), 'cp932'),
+  'as big-endian Unicode text': Buffer.from(`\ufeff${JAPANESE}`, 'utf16le').swap16(),
   'as Unicode text': iconv.encode(JAPANESE.replaceAll(',', '\t'), 'utf-16'),
   'with a sep line and bars': `sep=|\r${EUROPEAN.replaceAll(',', '|').replaceAll('\n', '\r')}`,
   'with a title and empty rows': `Staff; "final", by unit\n\n${EUROPEAN.replaceAll('\n', '\n,,,,,\n \n')}`,

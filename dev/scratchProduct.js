@@ -7,7 +7,11 @@ import { loadCompanies } from './sample/seed.js';
 /** What `npm run dev` starts, on a database and ports of its own, with the preview as last built. */
 export async function startScratchProduct(options) {
   const database = await createScratchDatabase();
-  const product = await startProduct({ databaseUrl: database.url, port: await freeHundredPorts(), ...options });
+  const port = await freeHundredPorts();
+  const product = await startProduct({ databaseUrl: database.url, port, ...options }).catch(async (error) => {
+    await database.drop();
+    throw error;
+  });
   const { services } = product.server;
   const companies = await loadCompanies(services);
   const users = { ...companies.aozora.users, ...companies.kurogane.users };

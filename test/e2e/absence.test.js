@@ -1,22 +1,12 @@
 import assert from 'node:assert/strict';
-import { after, afterEach, before, describe, it } from 'node:test';
+import { describe, it } from 'node:test';
 import { MINUTE } from '@inro/rules/limits.js';
 import { awayAndBack } from '../helpers/background.js';
 import { eventually } from '../helpers/eventually.js';
-import { startInro } from '../helpers/inro.js';
-import { button, field, needsChromium, see, seeNo, setPhone, startPhones } from '../helpers/phones.js';
+import { button, field, needsChromium, see, seeNo, setPhone, setUpPhones } from '../helpers/phones.js';
 
 describe('an app left alone or cut off', needsChromium(), () => {
-  let inro, phones;
-  before(async () => {
-    inro = await startInro();
-    phones = await startPhones(inro);
-  });
-  afterEach(() => phones.closeAll());
-  after(async () => {
-    await phones?.stop();
-    await inro?.stop();
-  });
+  const { inro, phones } = setUpPhones();
 
   async function openConversation() {
     const person = await (await inro.addCompany()).addPerson();

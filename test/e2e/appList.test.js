@@ -1,24 +1,14 @@
 import assert from 'node:assert/strict';
-import { after, afterEach, before, describe, it } from 'node:test';
+import { describe, it } from 'node:test';
 import { awayAndBack } from '../helpers/background.js';
 import { eventually } from '../helpers/eventually.js';
-import { startInro } from '../helpers/inro.js';
-import { button, needsChromium, see, setPhone, shown, startPhones } from '../helpers/phones.js';
+import { button, needsChromium, see, setPhone, shown, setUpPhones } from '../helpers/phones.js';
 import { signInByHand } from '../helpers/signIn.js';
 
 const HOME = /Good \w+, /;
 
 describe('the app list', needsChromium(), () => {
-  let inro, phones;
-  before(async () => {
-    inro = await startInro();
-    phones = await startPhones(inro);
-  });
-  afterEach(() => phones.closeAll());
-  after(async () => {
-    await phones?.stop();
-    await inro?.stop();
-  });
+  const { inro, phones } = setUpPhones();
 
   it('acceptance check 1: blocklist logout', async () => {
     const company = await inro.addCompany({

@@ -1,9 +1,8 @@
 import assert from 'node:assert/strict';
-import { after, afterEach, before, describe, it } from 'node:test';
+import { describe, it } from 'node:test';
 import { MINUTE } from '@inro/rules/limits.js';
 import { addDirectory } from '../helpers/directory.js';
-import { startInro } from '../helpers/inro.js';
-import { button, needsChromium, phoneState, see, seeNo, setPhone, startPhones } from '../helpers/phones.js';
+import { button, needsChromium, phoneState, see, seeNo, setPhone, setUpPhones } from '../helpers/phones.js';
 
 const KEN = '+81312345678';
 const STRANGER = '+81399990000';
@@ -12,16 +11,7 @@ const ring = async (page, number) => (await page.evaluate((from) => window.phone
 const overlay = (page) => page.getByRole('alertdialog', { name: 'Incoming call' });
 
 describe('incoming calls', needsChromium(), () => {
-  let inro, phones;
-  before(async () => {
-    inro = await startInro();
-    phones = await startPhones(inro);
-  });
-  afterEach(() => phones.closeAll());
-  after(async () => {
-    await phones?.stop();
-    await inro?.stop();
-  });
+  const { inro, phones } = setUpPhones();
 
   it('acceptance check 7: caller ID', async () => {
     const page = await phones.open((await addDirectory(inro)).employee);

@@ -1,8 +1,7 @@
 import assert from 'node:assert/strict';
-import { after, afterEach, before, describe, it } from 'node:test';
+import { describe, it } from 'node:test';
 import { addDirectory, crowdOf, STAFF } from '../helpers/directory.js';
-import { startInro } from '../helpers/inro.js';
-import { button, needsChromium, phoneState, see, seeNo, shown, startPhones } from '../helpers/phones.js';
+import { button, needsChromium, phoneState, see, seeNo, shown, setUpPhones } from '../helpers/phones.js';
 
 /** Lists draw only the rows near the screen. */
 async function scrollTo(page, text) {
@@ -13,16 +12,7 @@ async function scrollTo(page, text) {
 }
 
 describe('the directory', needsChromium(), () => {
-  let inro, phones;
-  before(async () => {
-    inro = await startInro();
-    phones = await startPhones(inro);
-  });
-  afterEach(() => phones.closeAll());
-  after(async () => {
-    await phones?.stop();
-    await inro?.stop();
-  });
+  const { inro, phones } = setUpPhones();
 
   it('acceptance check 11: directory filter', async () => {
     const { admin, employee, setPolicy, unitNamed } = await addDirectory(inro);

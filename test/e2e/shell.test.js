@@ -1,11 +1,10 @@
 import assert from 'node:assert/strict';
-import { after, afterEach, before, describe, it } from 'node:test';
+import { describe, it } from 'node:test';
 import { HOUR } from '../../rules/limits.js';
 import { setContractActive } from '../../server/src/tenants/index.js';
 import { addDirectory } from '../helpers/directory.js';
 import { eventually } from '../helpers/eventually.js';
-import { startInro } from '../helpers/inro.js';
-import { button, needsChromium, see, seeNo, setPhone, startPhones } from '../helpers/phones.js';
+import { button, needsChromium, see, seeNo, setPhone, setUpPhones } from '../helpers/phones.js';
 import { signInByHand } from '../helpers/signIn.js';
 import { upload } from '../helpers/viewer.js';
 
@@ -48,16 +47,7 @@ async function slide(page, ...stops) {
 }
 
 describe('getting around', needsChromium(), () => {
-  let inro, phones;
-  before(async () => {
-    inro = await startInro();
-    phones = await startPhones(inro);
-  });
-  afterEach(() => phones.closeAll());
-  after(async () => {
-    await phones?.stop();
-    await inro?.stop();
-  });
+  const { inro, phones } = setUpPhones();
 
   it('the gesture menu takes slides and taps, full and simple, from the bar and from the edge', async () => {
     const connectors = [{ id: 'files', type: 'storage', baseUrl: 'https://files.example' }];

@@ -1,23 +1,13 @@
 import assert from 'node:assert/strict';
-import { after, afterEach, before, describe, it } from 'node:test';
+import { describe, it } from 'node:test';
 import { setContractActive } from '../../server/src/tenants/index.js';
 import { clockAt, monday, MONDAY_OFFICE_HOURS } from '../helpers/hours.js';
-import { startInro } from '../helpers/inro.js';
-import { button, needsChromium, see, seeNo, setPhone, shown, startPhones } from '../helpers/phones.js';
+import { button, needsChromium, see, seeNo, setPhone, shown, setUpPhones } from '../helpers/phones.js';
 
 const HOME = /Good \w+, /;
 
 describe('usage hours and the contract', needsChromium(), () => {
-  let inro, phones;
-  before(async () => {
-    inro = await startInro();
-    phones = await startPhones(inro);
-  });
-  afterEach(() => phones.closeAll());
-  after(async () => {
-    await phones?.stop();
-    await inro?.stop();
-  });
+  const { inro, phones } = setUpPhones();
 
   async function openAt(time, options) {
     inro.clock.moveTo(monday(time));

@@ -1,6 +1,8 @@
+import { after, afterEach, before } from 'node:test';
 import { chromiumPath, launchChromium, openPhonePage } from '../../dev/chromium.js';
 import { freePort } from '../../dev/ports.js';
 import { startPreviewServer } from '../../dev/preview/server.js';
+import { startInro } from './inro.js';
 import { needs } from './programs.js';
 
 export const needsChromium = (...programs) => needs(chromiumPath ?? 'chromium', ...programs);
@@ -21,6 +23,21 @@ export async function startPhones(inro, launchOptions) {
       preview.stop();
     },
   };
+}
+
+/** A server and phones for the suite that calls it. Both are filled in before its first test. */
+export function setUpPhones() {
+  const [inro, phones] = [{}, {}];
+  before(async () => {
+    Object.assign(inro, await startInro());
+    Object.assign(phones, await startPhones(inro));
+  });
+  afterEach(() => phones.closeAll());
+  after(async () => {
+    await phones.stop?.();
+    await inro.stop?.();
+  });
+  return { inro, phones };
 }
 
 /** Screens further down the stack stay in the page, so these look only at what shows. */

@@ -4,7 +4,14 @@ import { createRequire } from 'node:module';
 import { fileURLToPath } from 'node:url';
 
 const CLI = createRequire(import.meta.url).resolve('expo/bin/cli');
-const OFFLINE = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1', BROWSER: 'none' };
+const OFFLINE = {
+  EXPO_OFFLINE: '1',
+  EXPO_NO_TELEMETRY: '1',
+  EXPO_UNSTABLE_HEADLESS: '1',
+  // Headless would switch this on, and then warn of it at every start.
+  EXPO_NO_WEB_SETUP: '0',
+  BROWSER: 'none',
+};
 
 export const projectPath = (path) => fileURLToPath(new URL(`../${path}`, import.meta.url));
 

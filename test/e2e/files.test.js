@@ -23,6 +23,15 @@ async function slide(page, ...fingers) {
   await touch('touchEnd', []);
 }
 
+async function attachFromPhone(page, name) {
+  await page.getByRole('button', { name: /^Attach/ }).click();
+  const [chooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    shown(page, 'Upload from this phone').click(),
+  ]);
+  await chooser.setFiles({ name, mimeType: 'application/pdf', buffer: await pdfDocument({ title: 'Minutes' }) });
+}
+
 describe('Files and the Viewer', needsChromium(), () => {
   const terms = pdfDocument({ title: 'Terms', pages: 2 });
   let inro, dav, phones, company, emi;
@@ -119,16 +128,14 @@ describe('Files and the Viewer', needsChromium(), () => {
     await page.getByRole('dialog').getByText('Tender team').click();
     await button(page, 'Send').click();
 
-    await page.getByRole('button', { name: /^Attach/ }).click();
-    const [chooser] = await Promise.all([
-      page.waitForEvent('filechooser'),
-      shown(page, 'Upload from this phone').click(),
+    await page.route('**/uploads', () => {});
+    await Promise.all([page.waitForRequest('**/uploads'), attachFromPhone(page, 'Wrong.pdf')]);
+    await Promise.all([
+      page.waitForEvent('requestfailed', (request) => request.url().endsWith('/uploads')),
+      shown(page, 'Cancel').click(),
     ]);
-    await chooser.setFiles({
-      name: '議事録.pdf',
-      mimeType: 'application/pdf',
-      buffer: await pdfDocument({ title: 'Minutes' }),
-    });
+    await page.unroute('**/uploads');
+    await attachFromPhone(page, '議事録.pdf');
     await button(page, 'Remove 議事録.pdf').waitFor();
     await button(page, 'Send').click();
 

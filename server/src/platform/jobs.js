@@ -37,3 +37,8 @@ export const countWaitingJobs = async (db) =>
     await db.row(`SELECT count(*)::int FROM graphile_worker.jobs
       WHERE locked_at IS NULL AND run_at <= now() AND attempts < max_attempts`)
   ).count;
+
+/** The queue itself keeps a job that has used up its attempts for ever. */
+export const deleteFailedJobs = ({ db }) =>
+  db.query(`SELECT graphile_worker.complete_jobs(array(
+    SELECT id FROM graphile_worker.jobs WHERE locked_at IS NULL AND attempts >= max_attempts))`);

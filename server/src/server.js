@@ -10,6 +10,8 @@ const GRACE_MS = 10_000;
 const IDLE_SWEEP_MS = 50;
 // Longer than load balancers keep an idle connection, so that they close it first.
 const KEEP_ALIVE_MS = 65_000;
+// After a fault, thousands of phones connect at once. One that finds the queue full waits seconds to try again.
+const BACKLOG = 10_000;
 
 async function drain(server) {
   const sweep = setInterval(() => server.closeIdleConnections(), IDLE_SWEEP_MS);
@@ -44,7 +46,7 @@ export async function createServer(services) {
 
   await bus.listen();
   await Promise.all(contributions(services, 'start').map((start) => start(services)));
-  await once(server.listen(settings.port, settings.host), 'listening');
+  await once(server.listen(settings.port, settings.host, BACKLOG), 'listening');
   log.info({ host: settings.host, port: settings.port }, 'listening');
 
   return {

@@ -13,7 +13,7 @@ export function ChatHost() {
   const online = useOnline();
   const enabled = useSession((state) => state.policy?.features.chat);
 
-  useSocketEvent('ready', () => session.recheck());
+  useSocketEvent('ready', () => online || session.recheck());
   useSocketEvent('policy', session.onPolicyEvent);
   useSocketEvent('error', ({ code, clientId }) => clientId || session.onRefusal(code));
   // A phone's socket cannot read why it was refused. Asking over HTTP finds out, and refreshes an old token.

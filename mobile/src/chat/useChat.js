@@ -11,7 +11,10 @@ const chatOf = oncePer(({ device, session, http, onWipe }) => {
   const chat = createChatClient({
     userId: session.store.getState().user.id,
     http,
-    openSocket: () => device.openSocket(`${socketUrl}?token=${session.store.getState().token}`),
+    openSocket() {
+      const { token, policy } = session.store.getState();
+      return device.openSocket(`${socketUrl}?token=${token}&policyVersion=${policy.version}`);
+    },
     timers: globalThis,
     now: () => device.clock.now(),
     random: Math.random,

@@ -120,7 +120,10 @@ export function createChecks({ device, store, http, idleLock, reachability }, ou
     async onPolicyEvent({ since, changed, hours }) {
       const { policy } = store.getState();
       if (!changed || policy?.version !== since) return recheck();
-      store.setState({ policy: { ...policy, ...changed }, ...(hours && { hours: readHours(hours, device.clock) }) });
+      store.setState({
+        policy: replaceEqualDeep(policy, { ...policy, ...changed }),
+        ...(hours && { hours: readHours(hours, device.clock) }),
+      });
       enforce();
       await enforceAppList();
       // Extra time moves the hours within one version, so an answer on its way could not be told to be older.

@@ -9,6 +9,7 @@ const SIGNED_IN = `SELECT ${USER}, sessions.id AS "sessionId", expires_at AS "ex
   FROM sessions JOIN users ON users.id = user_id WHERE NOT disabled AND expires_at > $2`;
 
 const SIGNED_IN_BY_TOKEN = prepared(`${SIGNED_IN} AND token_hash = $1 AND token_expires_at > $2`);
+const SIGNED_IN_BY_IDS = prepared(`${SIGNED_IN} AND sessions.id = ANY ($1)`);
 
 const toSignedIn = ({ sessionId, startedAt, expiresAt, lastActiveAt, justRefreshed, accessVersion, ...user }) => ({
   session: { id: sessionId, startedAt, expiresAt, lastActiveAt, justRefreshed, accessVersion },
@@ -18,8 +19,7 @@ const toSignedIn = ({ sessionId, startedAt, expiresAt, lastActiveAt, justRefresh
 export const selectByToken = async (db, tokenHash, now) =>
   (await db.rows(SIGNED_IN_BY_TOKEN, [tokenHash, now])).map(toSignedIn)[0];
 
-export const selectByIds = async (db, ids, now) =>
-  (await db.rows(`${SIGNED_IN} AND sessions.id = ANY ($1)`, [ids, now])).map(toSignedIn);
+export const selectByIds = async (db, ids, now) => (await db.rows(SIGNED_IN_BY_IDS, [ids, now])).map(toSignedIn);
 
 export const selectDevices = (db, userId, now, [beforeStart, beforeId] = ['infinity', '']) =>
   db.rows(

@@ -17,8 +17,8 @@ export const insertUser = (db, user) =>
 export const findAccount = (db, tenantId, id) =>
   db.row(`SELECT ${ACCOUNT} FROM users WHERE tenant_id = $1 AND id = $2`, [tenantId, id]);
 
-export const findUsers = (db, tenantId, ids) =>
-  db.rows(`SELECT ${USER} FROM users WHERE tenant_id = $1 AND id = ANY ($2)`, [tenantId, ids]);
+export const findUsers = async (db, tenantId, ids) =>
+  ids.length > 0 ? db.rows(`SELECT ${USER} FROM users WHERE tenant_id = $1 AND id = ANY ($2)`, [tenantId, ids]) : [];
 
 export const findUserByEmail = (db, tenantId, email) =>
   db.row(`SELECT ${USER} FROM users WHERE tenant_id = $1 AND email = $2`, [tenantId, email.trim().toLowerCase()]);

@@ -8,10 +8,8 @@ export const MEMBERSHIPS = 'chat_members member JOIN chat_rooms room ON room.id 
 export const UNREAD = `(room.last_position - member.read_position - (
   SELECT count(*)::integer FROM chat_messages WHERE deleted AND room_id = room.id AND position > member.read_position))`;
 
-/** A page of a person's rooms: pinned first, then the most recent. `ids` narrows it unless null. */
-export const selectRooms = (db, userId, { ids, filter = 'all', after = [], withMembers }) =>
-  db.rows(
-    `SELECT room.id, tenant_id AS "tenantId", title, pair, member_count AS "memberCount", muted, pinned, draft,
+const ROOMS_PAGE = prepared(
+  `SELECT room.id, tenant_id AS "tenantId", title, pair, member_count AS "memberCount", muted, pinned, draft,
        last_position AS "lastPosition", read_position AS "readPosition", last_message_at AS "lastMessageAt",
        ${UNREAD} AS unread,
        coalesce((SELECT read_position FROM chat_members WHERE room_id = room.id ORDER BY 1 DESC OFFSET 1 LIMIT 1), 0)
@@ -28,8 +26,11 @@ export const selectRooms = (db, userId, { ids, filter = 'all', after = [], withM
        ORDER BY pinned DESC, last_message_at DESC, room.id DESC LIMIT ${PAGE_FETCH}
      ))
      ORDER BY pinned DESC, last_message_at DESC, room.id DESC`,
-    [userId, ids, filter, after[0], after[1], after[2], withMembers],
-  );
+);
+
+/** A page of a person's rooms: pinned first, then the most recent. `ids` narrows it unless null. */
+export const selectRooms = (db, userId, { ids, filter = 'all', after = [], withMembers }) =>
+  db.rows(ROOMS_PAGE, [userId, ids, filter, after[0], after[1], after[2], withMembers]);
 
 export const selectRoomNames = (db, userId, ids = null) =>
   db.rows(`SELECT id, title, pair FROM ${MEMBERSHIPS} WHERE user_id = $1 AND ($2::text[] IS NULL OR id = ANY ($2))`, [

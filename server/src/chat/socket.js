@@ -3,6 +3,7 @@ import { WebSocketServer } from 'ws';
 import { admitToken } from '../gate/index.js';
 import { Problem } from '../platform/problem.js';
 import { perProcess } from '../platform/process.js';
+import { policyEventSince } from '../policy/index.js';
 import { Connection } from './connection.js';
 import { feedsOf } from './feeds.js';
 import { Receiver } from './receiver.js';
@@ -28,7 +29,7 @@ const socketsOf = perProcess((services) => {
 });
 
 // A function of its own, so that the listeners do not keep the upgrade request in memory.
-function serve(services, person, connection, ws) {
+function serve(services, person, connection, ws, policyVersion) {
   const { connections } = socketsOf(services);
   const receiver = new Receiver(services, connection, ws);
   connections.set(ws, connection);
@@ -39,17 +40,21 @@ function serve(services, person, connection, ws) {
     person.connections.delete(connection);
   });
   connection.tell({ type: 'ready' });
+  if (policyVersion) connection.tell(policyEventSince(connection.actor, policyVersion));
 }
 
 async function upgrade(services, req, socket, head) {
-  const actor = await admitToken(services, new URLSearchParams(req.url.split('?')[1]).get('token') ?? '');
+  const query = new URLSearchParams(req.url.split('?')[1]);
+  const actor = await admitToken(services, query.get('token') ?? '');
   if (socket.destroyed) return;
   // Before the handshake, so that nothing sent after the socket opens is missed.
   const person = await feedsOf(services).subscribe(actor.user.id, socket);
   if (!services.bus.isListening()) throw new Problem('unavailable');
+  socket.cork();
   socketsOf(services).server.handleUpgrade(req, socket, head, (ws) =>
-    serve(services, person, new Connection(services, actor, ws, socket), ws),
+    serve(services, person, new Connection(services, actor, ws, socket), ws, Number(query.get('policyVersion'))),
   );
+  socket.uncork();
 }
 
 function closeSockets(services) {

@@ -26,3 +26,9 @@ export function policyEventFor(actor, previous) {
   const hoursMoved = extraTimeMoved || HOURS_FIELDS.some((field) => field in step.changed);
   return { type: 'policy', version, ...step, ...(hoursMoved && { hours: describeHours(actor) }) };
 }
+
+/** The same event for an app that connects holding version `since`. Its extra time may have moved within a version. */
+export function policyEventSince(actor, since) {
+  const { version } = actor.policy;
+  return { type: 'policy', version, since, changed: version > since ? actor.policy : {}, hours: describeHours(actor) };
+}

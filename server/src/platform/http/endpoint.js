@@ -1,6 +1,17 @@
 import { promisify } from 'node:util';
+import { gzipSync } from 'node:zlib';
 import { isStorable } from '@inro/rules/fields.js';
 import { found, validate } from '../problem.js';
+
+const SHORT_ANSWER = 16_000;
+
+// For a short answer, the compression middleware's stream and its trip to the thread pool cost more than gzip itself.
+function sendJson(req, res, answer) {
+  const json = JSON.stringify(answer);
+  res.type('json');
+  if (json.length > SHORT_ANSWER || !req.acceptsEncodings('gzip')) res.send(json);
+  else res.set('Content-Encoding', 'gzip').send(gzipSync(json));
+}
 
 /**
  * The handler of one route: admit, read, validate, handle, answer. A route is
@@ -25,7 +36,7 @@ export function endpoint(services, route, admit) {
     });
     if (res.headersSent) return;
     if (answer === undefined) res.status(204).end();
-    else res.json(answer);
+    else sendJson(req, res, answer);
   };
 }
 

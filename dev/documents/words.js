@@ -27,7 +27,7 @@ export const sentence = (index) => SENTENCES[index % SENTENCES.length];
 
 export const paragraph = (index) => Array.from({ length: 5 }, (_, step) => sentence(index * 3 + step * 2)).join(' ');
 
-export const TOPICS = ['Summary', 'Demand', 'Pricing', 'Supply and delivery', 'Risks', 'Next steps'];
+const TOPICS = ['Summary', 'Demand', 'Pricing', 'Supply and delivery', 'Risks', 'Next steps'];
 
 export const topic = (index) => TOPICS[index % TOPICS.length];
 

@@ -13,8 +13,8 @@ function takeFrom(list, matches) {
  * `next(type, matches?)` takes the oldest event of that type (or those types) not yet taken, `events` holds all,
  * and `closed` gives the closing code.
  */
-export async function openSocket({ url }, { token }) {
-  const ws = new WebSocket(`${url.replace(/^http/, 'ws')}/chat?token=${token}`);
+export async function openSocket({ url }, { token }, query) {
+  const ws = new WebSocket(`${url.replace(/^http/, 'ws')}/chat?${new URLSearchParams({ token, ...query })}`);
   const events = [];
   const untaken = [];
   const waiters = [];

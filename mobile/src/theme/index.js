@@ -14,7 +14,7 @@ const themeOf = (scheme) => ({
   motion,
 });
 
-export const themes = { light: themeOf('light'), dark: themeOf('dark') };
+const themes = { light: themeOf('light'), dark: themeOf('dark') };
 export const themeFor = (chosen, system) => themes[chosen] ?? themes[system] ?? themes.light;
 export const ThemeContext = createContext(themes.light);
 export const useTheme = () => useContext(ThemeContext);

@@ -2,6 +2,9 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { DAY, HOUR, limits } from '@inro/rules/limits.js';
 import { cleanUp } from '../../../server/src/operations/cleanUp.js';
+import { enqueue, runTasks } from '../../../server/src/platform/jobs.js';
+import { eventually } from '../../helpers/eventually.js';
+import { startInro } from '../../helpers/inro.js';
 import { askForLink } from '../../helpers/connectPage.js';
 import { startInroWithOutbox } from '../../helpers/outbox.js';
 import { startSingleSignOn } from '../../helpers/singleSignOn.js';
@@ -58,4 +61,16 @@ test('clean-up deletes what has expired, and nothing that is still live', async 
   // While the sessions last, because their end would take the tickets with it.
   await check(SHORT_LIVED, limits.sessionMs - DAY);
   await check(['sessions', 'mail_sends'], limits.sessionMs);
+});
+
+test('clean-up deletes a job that has used up its attempts, and keeps one that has more', async (t) => {
+  const { services, stop } = await startInro();
+  t.after(stop);
+  await enqueue(services.db, 'failing', {}, { maxAttempts: 1 });
+  await enqueue(services.db, 'failing', {}, { maxAttempts: 25 });
+  await runTasks(services, { failing: () => Promise.reject(new Error()) });
+  const failed = () => services.db.rows('SELECT max_attempts FROM graphile_worker.jobs WHERE last_error IS NOT NULL');
+  await eventually(async () => assert.equal((await failed()).length, 2));
+  await cleanUp(services);
+  assert.deepEqual(await failed(), [{ max_attempts: 25 }]);
 });

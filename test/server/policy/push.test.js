@@ -31,6 +31,15 @@ describe('a change and other server processes', () => {
     assert.deepEqual(stranger.events, [{ type: 'ready' }, { type: 'error', code: 'contract_inactive' }]);
   });
 
+  it('is told to an app that connects with an older version', async () => {
+    const company = await inro.addCompany({ policy: { copyPasteAllowed: true } });
+    const person = await company.addPerson();
+    const toldAt = async (policyVersion) => (await openSocket(second, person, { policyVersion })).next('policy');
+    const [behind, current] = [await toldAt(1), await toldAt(2)];
+    assert.deepEqual([behind.since, behind.changed.version, behind.changed.copyPasteAllowed], [1, 2, true]);
+    assert.deepEqual([current.changed, current.hours.openPeriods], [{}, null]);
+  });
+
   it('carries the changed fields, and the hours when those move', async () => {
     const company = await inro.addCompany();
     const socket = await openSocket(second, await company.addPerson());

@@ -66,7 +66,9 @@ function directPatterns(policy) {
 
 /** All that a page may connect to, in the spelling that CSP and Chromium's proxy bypass rules share. */
 export function reachableSources(policy, ownOrigins) {
-  const own = ownOrigins.map((origin) => new URL(origin)).map((url) => `${url.protocol}//${url.hostname}:${portOf(url)}`);
+  const own = ownOrigins
+    .map((origin) => new URL(origin))
+    .map((url) => `${url.protocol}//${url.hostname}:${portOf(url)}`);
   const direct = directPatterns(policy).map((pattern) => `https://${pattern}${/:\d+$/.test(pattern) ? '' : ':443'}`);
   return [...new Set([...own, ...direct])].flatMap((source) => [source, source.replace('http', 'ws')]);
 }

@@ -11,7 +11,7 @@ function describe(actor, idleMs) {
     ...describeHours(actor),
     idleMs,
     user,
-    tenant: { id: tenant.id, code: tenant.code, name: tenant.name, region: tenant.region },
+    tenant: { id: tenant.id, code: tenant.code, name: tenant.name, region: tenant.region, policyId: policy.id },
   };
 }
 

@@ -11,7 +11,8 @@ export function freePort() {
 
 /** The first of a hundred free ports in a row, from a range that `freePort` leaves alone. */
 export async function freeHundredPorts() {
-  const first = randomInt(100, 200) * 100;
+  // Above 10080, the highest port that browsers and fetch refuse.
+  const first = randomInt(101, 200) * 100;
   for (const port of portNumbers(first, first + 99)) {
     if ((await getPort({ host, port })) !== port) return freeHundredPorts();
   }

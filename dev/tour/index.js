@@ -18,8 +18,10 @@ const VISITS = [
 
 /** Starts the sample product, and calls `atStop(name, page)` at every screen and main sheet of the app. */
 export async function takeTour({ language = 'en', ...pageOptions }, atStop) {
-  const [product, chromium] = await Promise.all([startScratchProduct(), launchChromium()]);
+  const product = await startScratchProduct();
+  let chromium;
   try {
+    chromium = await launchChromium();
     for (const { path, handle, legs } of VISITS) {
       const page = await openPhonePage(chromium, product.previewUrl + path, {
         token: handle && (await product.tokenFor(handle)),
@@ -32,7 +34,7 @@ export async function takeTour({ language = 'en', ...pageOptions }, atStop) {
       await page.close();
     }
   } finally {
-    await chromium.close();
+    await chromium?.close();
     await product.stop();
   }
 }
